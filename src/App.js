@@ -1,0 +1,23 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { ErrorFallback } from './components/ErrorFallback';
+import { ReducedMotionProvider } from './contexts/ReducedMotionContext';
+import { ServicesProvider } from './contexts/ServicesContext';
+import { ToastProvider } from './contexts/ToastContext';
+import { RootNavigator } from './RootNavigator';
+
+/** The repositories sit above the error boundary, so a save in progress outlives a restart. */
+export function App({ services }) {
+  return (
+    <ServicesProvider services={services}>
+      <ReducedMotionProvider>
+        <ToastProvider>
+          <StatusBar barStyle="light-content" />
+          <ErrorBoundary FallbackComponent={ErrorFallback}>
+            <RootNavigator />
+          </ErrorBoundary>
+        </ToastProvider>
+      </ReducedMotionProvider>
+    </ServicesProvider>
+  );
+}

@@ -1,0 +1,46 @@
+import { ActivityIndicator, StyleSheet, Text } from 'react-native';
+import { colors, layout, radii, spacing, TOUCH_TARGET_SIZE, typography } from '../constants/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const outlined = { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong };
+
+const VARIANTS = {
+  primary: { color: colors.background, style: { backgroundColor: colors.text } },
+  secondary: { color: colors.text, style: outlined },
+  danger: { color: colors.text, style: { backgroundColor: colors.dangerFill } },
+  dangerOutline: { color: colors.danger, style: outlined },
+  text: { color: colors.accentLight, style: { paddingHorizontal: spacing.sm } },
+};
+
+export function Button({ label, icon, variant = 'primary', isBusy, disabled, style, ...props }) {
+  const { color, style: variantStyle } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
+      style={[styles.button, variantStyle, disabled && styles.disabled, style]}
+      {...props}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={color} />}
+      {!isBusy && icon && <Icon name={icon} size={19} color={color} />}
+      <Text style={[styles.label, { color }]}>{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    ...layout.row,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: TOUCH_TARGET_SIZE + spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  disabled: { opacity: 0.35 },
+  label: { ...typography.label, flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,31 @@
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { layout, spacing, typography } from '../constants/theme';
+import { IconBadge } from './IconBadge';
+
+const COMPACT_WINDOW_HEIGHT = 640;
+
+/** Says what happened; `children` are the buttons for the next step. */
+export function EmptyState({ icon, iconColor, title, message, children }) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  return (
+    <ScrollView contentContainerStyle={[styles.content, !isCompact && styles.spaciousContent]}>
+      <IconBadge icon={icon} color={iconColor} size={isCompact ? 56 : 80} />
+      <View aria-live="polite" style={styles.texts}>
+        <Text role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Text style={styles.message}>{message}</Text>
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...layout.center, flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl },
+  spaciousContent: { gap: spacing.xl, paddingBottom: 64 },
+  texts: { gap: spacing.sm, maxWidth: 400 },
+  title: { ...typography.title, fontSize: 22, lineHeight: 28, textAlign: 'center' },
+  message: { ...typography.description, textAlign: 'center' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+});

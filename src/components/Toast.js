@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, Text, View } from 'react-native';
+import { colors, layout, radii, spacing, surfaces, typography } from '../constants/theme';
+import { useSetToast } from '../contexts/ToastContext';
+import { formatDetails, formatDuration, formatFileSize } from '../domain/formats';
+import { useAnimatedTransition } from '../hooks/useAnimatedTransition';
+import { Button } from './Button';
+import { IconBadge } from './IconBadge';
+import { Thumbnail } from './Thumbnail';
+
+const TOAST_DURATION_MS = 5000;
+
+const TONE_ICONS = {
+  info: { icon: 'information-circle-outline', color: colors.accentLight },
+  success: { icon: 'checkmark', color: colors.success },
+  warning: { icon: 'alert-circle-outline', color: colors.warning },
+};
+
+const formatRecordingDetails = ({ durationMs, quality, sizeBytes }) =>
+  formatDetails([formatDuration(durationMs), quality, formatFileSize(sizeBytes)]);
+
+export function Toast({ toast }) {
+  const { tone, title, message, recording, isPersistent } = toast;
+  const navigation = useNavigation();
+  const setToast = useSetToast();
+  const opacity = useAnimatedTransition(1, 0);
+  const details = recording ? formatRecordingDetails(recording) : message;
+
+  useEffect(() => {
+    // Android announces a live region when it changes, but not reliably when it is mounted.
+    AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
+  }, [title, message]);
+
+  useEffect(() => {
+    if (isPersistent) {
+      return undefined;
+    }
+    const timerId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, [toast, isPersistent, setToast]);
+
+  function openRecording() {
+    setToast(null);
+    navigation.navigate('Player', { recording });
+  }
+
+  return (
+    <Animated.View role="status" style={[styles.toast, { opacity }]}>
+      <View style={styles.row}>
+        {recording ? (
+          <Thumbnail recording={recording} style={styles.thumbnail} />
+        ) : (
+          <IconBadge {...TONE_ICONS[tone]} />
+        )}
+        <View style={layout.fill}>
+          <Text style={typography.label}>{title}</Text>
+          {details ? <Text style={styles.details}>{details}</Text> : null}
+        </View>
+        {recording && <Button label="View" style={styles.action} onPress={openRecording} />}
+      </View>
+      {recording && message && <Text style={styles.warning}>{message}</Text>}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...layout.column,
+    ...surfaces.card,
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.toolbar,
+    borderColor: colors.borderStrong,
+  },
+  row: { ...layout.row, gap: spacing.md },
+  thumbnail: { width: 52, height: 52, borderRadius: radii.tile },
+  details: { ...typography.caption, ...typography.tabular },
+  warning: { ...typography.caption, fontSize: 14, color: colors.warning },
+  action: { paddingHorizontal: spacing.lg + spacing.xs },
+});

@@ -1,0 +1,34 @@
+import { useCallback, useMemo, useState } from 'react';
+
+/** `selectedIds` is null outside selection mode, and otherwise holds only ids in `recordings`. */
+export function useSelection(recordings) {
+  const [toggledIds, setToggledIds] = useState(null);
+
+  const selectedIds = useMemo(
+    () =>
+      toggledIds && recordings.length > 0
+        ? new Set(recordings.map(({ id }) => id).filter((id) => toggledIds.has(id)))
+        : null,
+    [recordings, toggledIds],
+  );
+
+  const toggleId = useCallback((id) => {
+    setToggledIds((previousIds) => {
+      const ids = new Set(previousIds);
+      if (!ids.delete(id)) {
+        ids.add(id);
+      }
+      return ids;
+    });
+  }, []);
+
+  const isAllSelected = selectedIds?.size === recordings.length;
+
+  return {
+    selectedIds,
+    isAllSelected,
+    toggleId,
+    toggleAll: () => setToggledIds(new Set(isAllSelected ? [] : recordings.map(({ id }) => id))),
+    exitSelection: () => setToggledIds(null),
+  };
+}

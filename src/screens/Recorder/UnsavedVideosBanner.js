@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { DeleteDialog } from '../../components/DeleteDialog';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { colors, layout, radii, spacing, surfaces, typography } from '../../constants/theme';
+import { useRepositories, useServices } from '../../contexts/ServicesContext';
+import { useSetToast } from '../../contexts/ToastContext';
+import { formatCount } from '../../domain/formats';
+import { useShareAction } from '../../hooks/useShareAction';
+import { useUnsavedVideos } from './useUnsavedVideos';
+
+/** Share and Delete act on one file, the newest, so that no video is deleted unseen. */
+export function UnsavedVideosBanner() {
+  const { shareFile } = useServices();
+  const { pendingRepository } = useRepositories();
+  const setToast = useSetToast();
+  const { unsavedFiles, causeMessage, isBusy, retrySaving } = useUnsavedVideos();
+  const [newestFile] = unsavedFiles;
+  const { isSharing, startSharing } = useShareAction(() => shareFile(newestFile.uri));
+  const [fileToDelete, setFileToDelete] = useState(null);
+
+  function deleteFile() {
+    setFileToDelete(null);
+    pendingRepository
+      .deleteUnsavedFile(fileToDelete)
+      .catch(() => setToast({ tone: 'warning', title: 'Not deleted' }));
+  }
+
+  if (!newestFile) {
+    return null;
+  }
+  return (
+    <View style={styles.banner}>
+      <View style={styles.row}>
+        <Icon name="alert-circle" size={20} color={colors.warning} />
+        <Text style={styles.title}>{formatCount(unsavedFiles.length, 'video')} not saved</Text>
+      </View>
+      <Text style={typography.caption}>
+        {causeMessage}
+        {unsavedFiles.length > 1 && ' Share and Delete apply to the newest.'}
+      </Text>
+      <View style={[styles.row, styles.actions]}>
+        <Button label="Try again" isBusy={isBusy} style={styles.retry} onPress={retrySaving} />
+        <IconButton
+          icon="share-social-outline"
+          label="Share"
+          disabled={isBusy || isSharing}
+          style={surfaces.raised}
+          onPress={startSharing}
+        />
+        <IconButton
+          icon="trash-outline"
+          label="Delete"
+          color={colors.danger}
+          disabled={isBusy}
+          style={surfaces.raised}
+          onPress={() => setFileToDelete(newestFile)}
+        />
+      </View>
+      {fileToDelete && (
+        <DeleteDialog
+          videoCount={1}
+          onConfirm={deleteFile}
+          onCancel={() => setFileToDelete(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    ...surfaces.card,
+    gap: 2,
+    width: '100%',
+    maxWidth: 420,
+    padding: spacing.md,
+    borderRadius: radii.toolbar,
+    borderColor: colors.warning,
+  },
+  row: { ...layout.row, gap: spacing.sm },
+  title: { ...typography.label, flex: 1 },
+  actions: { marginTop: spacing.sm },
+  retry: { flex: 1, minHeight: 48 },
+});

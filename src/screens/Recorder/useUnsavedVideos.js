@@ -1,0 +1,31 @@
+import { useStore } from 'zustand';
+import { useRepositories } from '../../contexts/ServicesContext';
+import { usePermissions } from '../../hooks/usePermissions';
+import { useSaveRetry } from '../../hooks/useSaveRetry';
+
+const CAUSE_MESSAGES = {
+  permission: 'SoloTake needs the Storage permission to save it.',
+  storage: 'There isn’t enough free space. Delete some videos or other files.',
+  unknown: 'This phone’s media storage didn’t accept it.',
+};
+
+export function useUnsavedVideos() {
+  const { pendingRepository } = useRepositories();
+  const { unsavedFiles, failureCause, isBusy } = useStore(pendingRepository.store);
+  const { requestPermission } = usePermissions();
+  const retrySaves = useSaveRetry();
+
+  async function retrySaving() {
+    if (failureCause === 'permission') {
+      await requestPermission('storage');
+    }
+    await retrySaves();
+  }
+
+  return {
+    unsavedFiles,
+    causeMessage: CAUSE_MESSAGES[failureCause ?? 'unknown'],
+    isBusy,
+    retrySaving,
+  };
+}
