@@ -10,16 +10,17 @@ const VARIANTS = {
   secondary: { color: colors.text, style: outlined },
   danger: { color: colors.text, style: { backgroundColor: colors.dangerFill } },
   dangerOutline: { color: colors.danger, style: outlined },
+  disabled: { color: colors.textMuted, style: { backgroundColor: colors.surfaceRaised } },
   text: { color: colors.accentLight, style: { paddingHorizontal: spacing.sm } },
 };
 
 export function Button({ label, icon, variant = 'primary', isBusy, disabled, style, ...props }) {
-  const { color, style: variantStyle } = VARIANTS[variant];
+  const { color, style: variantStyle } = VARIANTS[disabled ? 'disabled' : variant];
   return (
     <Touchable
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.button, variantStyle, disabled && styles.disabled, style]}
+      style={[styles.button, variantStyle, style]}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
@@ -41,6 +42,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  disabled: { opacity: 0.35 },
   label: { ...typography.label, flexShrink: 1, textAlign: 'center' },
 });

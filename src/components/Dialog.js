@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
-import { layout, radii, spacing, surfaces, typography } from '../constants/theme';
+import { colors, layout, radii, spacing, surfaces, typography } from '../constants/theme';
 import { useInsetPadding } from '../hooks/useInsetPadding';
 import { ButtonRow } from './ButtonRow';
 import { IconBadge } from './IconBadge';
@@ -25,7 +25,14 @@ export function Dialog({ icon, iconColor, title, message, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  card: { ...surfaces.card, flexGrow: 0, width: '100%', maxWidth: 380, borderRadius: radii.sheet },
+  card: {
+    ...surfaces.card,
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 380,
+    borderColor: colors.borderStrong,
+    borderRadius: radii.sheet,
+  },
   content: { gap: spacing.sm, padding: spacing.xl },
   header: { ...layout.row, gap: spacing.md },
   message: { ...typography.description, marginBottom: spacing.lg },

@@ -1,15 +1,14 @@
-import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { layout, spacing, typography } from '../constants/theme';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { IconBadge } from './IconBadge';
-
-const COMPACT_WINDOW_HEIGHT = 640;
 
 /** Says what happened; `children` are the buttons for the next step. */
 export function EmptyState({ icon, iconColor, title, message, children }) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={[styles.content, !isCompact && styles.spaciousContent]}>
-      <IconBadge icon={icon} color={iconColor} size={isCompact ? 56 : 80} />
+      {icon && <IconBadge icon={icon} color={iconColor} size={isCompact ? 64 : 80} />}
       <View aria-live="polite" style={styles.texts}>
         <Text role="heading" style={styles.title}>
           {title}
@@ -22,9 +21,9 @@ export function EmptyState({ icon, iconColor, title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  content: { ...layout.center, flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl },
+  content: { ...layout.center, flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.xl },
   spaciousContent: { gap: spacing.xl, paddingBottom: 64 },
-  texts: { gap: spacing.sm, maxWidth: 400 },
+  texts: { gap: spacing.sm, maxWidth: 360 },
   title: { ...typography.title, fontSize: 22, lineHeight: 28, textAlign: 'center' },
   message: { ...typography.description, textAlign: 'center' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },

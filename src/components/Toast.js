@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   toast: {
     ...layout.column,
     ...surfaces.card,
+    maxWidth: 420,
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.toolbar,

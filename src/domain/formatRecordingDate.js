@@ -26,3 +26,9 @@ export function formatRecordingDate(createdAt, now = new Date()) {
   const date = new Date(createdAt);
   return `${formatDay(date, now)}, ${timeFormat.format(date)}`;
 }
+
+/** The length of the longest result in this locale, such as "Yesterday, 10:00 PM". */
+export const RECORDING_DATE_MAX_LENGTH = formatRecordingDate(
+  new Date(2000, 0, 1, 22).toISOString(),
+  new Date(2000, 0, 2),
+).length;

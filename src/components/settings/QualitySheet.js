@@ -11,7 +11,7 @@ import { Touchable } from '../Touchable';
 function describeQuality(quality) {
   const { width, height } = QUALITY_PROFILES[quality];
   const sizePerMinute = formatFileSize(getBytesPerSecond(quality) * 60);
-  return formatDetails([`${width} × ${height}`, `${sizePerMinute} a minute`]);
+  return formatDetails([`${width} × ${height}`, `${sizePerMinute}/min`]);
 }
 
 function QualityOption({ quality, settings, style, onPress }) {

@@ -41,7 +41,7 @@ export const GalleryTile = memo(function GalleryTile(props) {
           </Text>
         )}
       </View>
-      <Text numberOfLines={metrics.captionLineCount} style={styles.date}>
+      <Text adjustsFontSizeToFit numberOfLines={metrics.captionLineCount} style={styles.date}>
         {dateText}
       </Text>
     </Touchable>

@@ -1,10 +1,11 @@
 import { spacing } from '../../constants/theme';
+import { RECORDING_DATE_MAX_LENGTH } from '../../domain/formatRecordingDate';
 
 const MIN_COLUMN_COUNT = 3;
 const PREFERRED_TILE_WIDTH = 140;
 const TILE_ASPECT_RATIO = 1.28;
-/** The width of the longest date, such as "Yesterday, 10:15 PM", at the default font size. */
-const CAPTION_MAX_WIDTH = 114;
+const CAPTION_CHARACTER_WIDTH = 5.5;
+const CAPTION_MAX_WIDTH = RECORDING_DATE_MAX_LENGTH * CAPTION_CHARACTER_WIDTH;
 
 export const CAPTION_LINE_HEIGHT = 16;
 export const CAPTION_MARGIN = spacing.xs;

@@ -7,6 +7,7 @@ import { colors, layout, spacing, typography } from '../../constants/theme';
 import { useRepositories } from '../../contexts/ServicesContext';
 import { hasRequiredPermissions, listApplicablePermissions } from '../../domain/permissions';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { usePermissions } from '../../hooks/usePermissions';
 import { PermissionCard } from './PermissionCard';
 
@@ -29,6 +30,7 @@ export function PermissionSetupScreen({ navigation }) {
   const { permissionRepository } = useRepositories();
   const { statuses, isSetupRequired, requestPermission } = usePermissions();
   const isLandscape = useIsLandscape();
+  const isShortWindow = useIsShortWindow();
   const isMicrophoneRefused = ['denied', 'blocked'].includes(statuses.microphone);
   const columnStyle = isLandscape ? layout.fill : layout.column;
 
@@ -38,7 +40,7 @@ export function PermissionSetupScreen({ navigation }) {
       <ScrollView
         contentContainerStyle={[
           styles.content,
-          isSetupRequired && !isLandscape && styles.topMargin,
+          isSetupRequired && !isShortWindow && styles.topMargin,
           isLandscape && styles.wideContent,
         ]}
       >
@@ -61,9 +63,10 @@ export function PermissionSetupScreen({ navigation }) {
           )}
         </View>
       </ScrollView>
-      <View style={styles.footer}>
+      <View style={[styles.footer, isShortWindow && styles.dividedFooter]}>
         <Button
           label="Continue"
+          style={layout.column}
           disabled={!hasRequiredPermissions(statuses)}
           onPress={isSetupRequired ? permissionRepository.finishSetup : () => navigation.popToTop()}
         />
@@ -76,8 +79,8 @@ const SIDE_PADDING = spacing.lg + spacing.xs;
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingHorizontal: SIDE_PADDING, paddingVertical: spacing.sm },
-  topMargin: { paddingTop: '9%' },
-  wideContent: { flexDirection: 'row', alignItems: 'center', flexGrow: 1 },
+  topMargin: { paddingTop: 48 },
+  wideContent: { flexDirection: 'row', paddingTop: spacing.lg },
   introduction: { gap: spacing.sm },
   underline: {
     width: 56,
@@ -90,6 +93,7 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   notice: { ...layout.row, gap: spacing.sm, paddingHorizontal: spacing.xs },
   noticeText: { ...typography.description, flex: 1, fontSize: 14, color: colors.warning },
-  footer: { ...layout.column, paddingHorizontal: SIDE_PADDING, paddingVertical: spacing.md },
+  footer: { paddingHorizontal: SIDE_PADDING, paddingVertical: spacing.md },
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.border },
   toast: { marginBottom: 64 },
 });

@@ -52,6 +52,7 @@ export function SeekBar({ playback: { player, durationSec, hasEnded, seekTo }, o
         maximumValue={rangeSec}
         step={rangeSec / STEP_COUNT}
         minimumTrackTintColor={colors.recording}
+        // Android draws this track translucent, so a darker colour would vanish.
         maximumTrackTintColor={colors.textMuted}
         thumbTintColor={colors.recording}
         onSlidingStart={() => setDragging(true)}

@@ -13,6 +13,7 @@ import {
   TOUCH_TARGET_SIZE,
   typography,
 } from '../../constants/theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { UnsavedVideosBanner } from './UnsavedVideosBanner';
 
 function NoSoundNotice() {
@@ -28,12 +29,13 @@ function NoSoundNotice() {
 
 /** Everything that needs the user's attention before the next recording. */
 export function IdleStatus({ isCameraUnavailable, hasAudio, onRetryCamera }) {
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <UnsavedVideosBanner />
       {isCameraUnavailable ? (
         <EmptyState
-          icon="videocam-off-outline"
+          icon={isShortWindow ? null : 'videocam-off-outline'}
           iconColor={colors.danger}
           title="Camera unavailable"
           message="Another app may be using it. Close that app, then try again."
