@@ -24,7 +24,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { tile: 12, card: 16, toolbar: 20, sheet: 24, full: 999 };
 
 export const TOUCH_TARGET_SIZE = 48;
-export const CONTENT_MAX_WIDTH = 520;
+const CONTENT_MAX_WIDTH = 520;
 export const TRANSITION_DURATION_MS = 200;
 
 export const typography = {

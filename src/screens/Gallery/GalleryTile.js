@@ -28,10 +28,13 @@ export const GalleryTile = memo(function GalleryTile(props) {
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
       aria-label={['Video', dateText, durationText].filter(Boolean).join(', ')}
-      style={{ width: metrics.tileWidth, height: metrics.rowHeight }}
+      style={[styles.tile, { width: metrics.tileWidth, height: metrics.rowHeight }]}
       onPress={() => (isSelecting ? onToggle(recording.id) : onOpen(recording))}
       onLongPress={() => onToggle(recording.id)}
     >
+      <Text adjustsFontSizeToFit numberOfLines={metrics.captionLineCount} style={styles.date}>
+        {dateText}
+      </Text>
       <View style={{ height: metrics.imageHeight }}>
         <Thumbnail recording={recording} isVisible={isVisible} style={styles.thumbnail} />
         {isSelecting && <SelectionOverlay isSelected={isSelected} />}
@@ -41,14 +44,13 @@ export const GalleryTile = memo(function GalleryTile(props) {
           </Text>
         )}
       </View>
-      <Text adjustsFontSizeToFit numberOfLines={metrics.captionLineCount} style={styles.date}>
-        {dateText}
-      </Text>
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
+  // The children are in the order of the accessible name, and are drawn bottom to top.
+  tile: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   thumbnail: { flex: 1, borderRadius: radii.tile },
   overlay: {
     ...layout.absoluteFill,

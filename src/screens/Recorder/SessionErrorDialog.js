@@ -18,7 +18,7 @@ const CAMERA_ERRORS = {
 };
 
 function SaveErrorDialog({ onDismiss }) {
-  const { unsavedFiles, causeMessage, isBusy, retrySaving } = useUnsavedVideos();
+  const { unsavedFiles, causeMessage, hasRetryFailed, isBusy, retrySaving } = useUnsavedVideos();
   const isResolved = unsavedFiles.length === 0;
 
   // Automatic retries can resolve the error too.
@@ -32,7 +32,7 @@ function SaveErrorDialog({ onDismiss }) {
     <Dialog
       icon="alert-circle-outline"
       iconColor={colors.danger}
-      title="Video not saved yet"
+      title={hasRetryFailed ? 'Still not saved' : 'Video not saved yet'}
       message={`${causeMessage} Your recording is kept in the app.`}
       onClose={onDismiss}
     >

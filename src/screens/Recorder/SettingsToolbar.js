@@ -18,13 +18,13 @@ function ToolbarControl({ control: { label, icon, value, isChecked, onPress }, d
       : { role: 'switch', 'aria-label': label, 'aria-checked': isChecked };
   return (
     <Touchable {...accessibilityProps} disabled={disabled} style={styles.control} onPress={onPress}>
-      <Icon name={icon} size={20} color={isChecked ? colors.warning : colors.accentLight} />
-      <Text {...FITTED_TEXT_PROPS} style={styles.value}>
-        {value}
-      </Text>
       <Text {...FITTED_TEXT_PROPS} style={styles.label}>
         {label}
       </Text>
+      <Text {...FITTED_TEXT_PROPS} style={styles.value}>
+        {value}
+      </Text>
+      <Icon name={icon} size={20} color={isChecked ? colors.warning : colors.accentLight} />
     </Touchable>
   );
 }
@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: 0.4 },
   control: {
+    // The children are in the order of the accessible name, and are drawn bottom to top.
+    flexDirection: 'column-reverse',
     flexGrow: 1,
     flexShrink: 1,
     minWidth: '17.5%',

@@ -16,7 +16,7 @@ export function UnsavedVideosBanner() {
   const { shareFile } = useServices();
   const { pendingRepository } = useRepositories();
   const setToast = useSetToast();
-  const { unsavedFiles, causeMessage, isBusy, retrySaving } = useUnsavedVideos();
+  const { unsavedFiles, causeMessage, hasRetryFailed, isBusy, retrySaving } = useUnsavedVideos();
   const [newestFile] = unsavedFiles;
   const { isSharing, startSharing } = useShareAction(() => shareFile(newestFile.uri));
   const [fileToDelete, setFileToDelete] = useState(null);
@@ -37,7 +37,8 @@ export function UnsavedVideosBanner() {
         <Icon name="alert-circle" size={20} color={colors.warning} />
         <Text style={styles.title}>{formatCount(unsavedFiles.length, 'video')} not saved</Text>
       </View>
-      <Text style={typography.caption}>
+      <Text aria-live="polite" style={typography.caption}>
+        {hasRetryFailed && 'That didn’t work. '}
         {causeMessage}
         {unsavedFiles.length > 1 && ' Share and Delete apply to the newest.'}
       </Text>

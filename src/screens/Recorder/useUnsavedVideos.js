@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useRepositories } from '../../contexts/ServicesContext';
 import { usePermissions } from '../../hooks/usePermissions';
@@ -14,17 +15,20 @@ export function useUnsavedVideos() {
   const { unsavedFiles, failureCause, isBusy } = useStore(pendingRepository.store);
   const { requestPermission } = usePermissions();
   const retrySaves = useSaveRetry();
+  const [retriedFiles, setRetriedFiles] = useState(null);
 
   async function retrySaving() {
     if (failureCause === 'permission') {
       await requestPermission('storage');
     }
     await retrySaves();
+    setRetriedFiles(pendingRepository.store.getState().unsavedFiles);
   }
 
   return {
     unsavedFiles,
     causeMessage: CAUSE_MESSAGES[failureCause ?? 'unknown'],
+    hasRetryFailed: retriedFiles === unsavedFiles,
     isBusy,
     retrySaving,
   };
