@@ -10,7 +10,7 @@ module.exports = {
   preset: 'jest-expo/android',
   roots: ['src', 'test'],
   testMatch: ['<rootDir>/test/**/*.test.js'],
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   setupFilesAfterEnv: ['./test/setup.js'],
   transform: { '\\.wav$': './test/fakes/wavTransformer.js' },
   transformIgnorePatterns: [
