@@ -73,7 +73,7 @@ const SCREEN_STATES = {
     GRANTED,
     'Get into position',
     async (page) => {
-      await selectPreset(page, 'Countdown', '1 min');
+      await selectPreset(page, 'Countdown', '10 s');
       await pressReady(page);
     },
   ],
@@ -86,7 +86,16 @@ const SCREEN_STATES = {
       await startRecording(page);
     },
   ],
-  'recorder-recording-no-limit': [GRANTED, '0:01', startRecording],
+  'recorder-recording-no-limit': [
+    GRANTED,
+    /^30:0\d$/,
+    async (page) => {
+      await page.clock.install();
+      await startRecording(page);
+      await waitForText(page, '0:02');
+      await page.clock.fastForward('29:58');
+    },
+  ],
   'recorder-saving': [`${GRANTED}&fault=savePending`, 'Saving…', recordShortVideo],
   'recorder-saved': [GRANTED, 'Video saved', recordShortVideo],
   'recorder-saved-early': [`${GRANTED}&fault=cameraInterrupted`, 'Stopped early', startRecording],
