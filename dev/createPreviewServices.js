@@ -40,6 +40,7 @@ export function createPreviewServices(scenario) {
     permissions: createFakePermissions(scenario),
     soundCues: createSoundCues(),
     hideSplashScreen: () => {},
+    isScreenReaderEnabled: async () => false,
     setKeepAwake: async () => {},
 
     /** A download stands in for the share sheet. */

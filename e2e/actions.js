@@ -1,8 +1,7 @@
 const { expect } = require('@playwright/test');
 
 const LONG_PRESS_MS = 700;
-/** Longer than the interval in which the main button ignores a second tap. */
-const DOUBLE_TAP_CLEARANCE_MS = 600;
+const SHORT_RECORDING_MS = 1200;
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const pressButton = (page, name) => getButton(page, name).click();
@@ -31,7 +30,7 @@ async function startRecording(page) {
 async function recordShortVideo(page) {
   await startRecording(page);
   await expect(page.getByRole('timer')).toBeVisible();
-  await page.waitForTimeout(2 * DOUBLE_TAP_CLEARANCE_MS);
+  await page.waitForTimeout(SHORT_RECORDING_MS);
   await pressButton(page, 'Stop');
 }
 

@@ -147,7 +147,7 @@ const SCREEN_STATES = {
     },
   ],
   'player-missing': [`${WITH_VIDEOS}&fault=fileMissing`, 'moved or deleted', openNewestVideo],
-  'player-damaged': [`${WITH_VIDEOS}&fault=fileDamaged`, 'The file is damaged', openNewestVideo],
+  'player-damaged': [`${WITH_VIDEOS}&fault=fileDamaged`, 'probably damaged', openNewestVideo],
 
   settings: ['permissions=microphoneDenied', 'Sound cues', (page) => pressButton(page, 'Settings')],
   'render-error': [`${GRANTED}&fault=renderError`, 'Something went wrong'],

@@ -6,7 +6,6 @@ import { ServicesProvider } from './contexts/ServicesContext';
 import { ToastProvider } from './contexts/ToastContext';
 import { RootNavigator } from './RootNavigator';
 
-/** The repositories sit above the error boundary, so a save in progress outlives a restart. */
 export function App({ services }) {
   return (
     <ServicesProvider services={services}>

@@ -2,13 +2,13 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors } from './constants/theme';
 import { useServices } from './contexts/ServicesContext';
-import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { usePermissions } from './hooks/usePermissions';
 import { GalleryScreen } from './screens/Gallery/GalleryScreen';
 import { PermissionSetupScreen } from './screens/PermissionSetup/PermissionSetupScreen';
 import { PlayerScreen } from './screens/Player/PlayerScreen';
 import { RecorderScreen } from './screens/Recorder/RecorderScreen';
 import { SettingsScreen } from './screens/Settings/SettingsScreen';
+import { useAppLifecycle } from './useAppLifecycle';
 
 const Stack = createNativeStackNavigator();
 

@@ -20,6 +20,7 @@ export function createFakeMediaServices(scenario, fileSystem) {
 
   const mediaStore = {
     canHaveStaleRows: false,
+    hasDeleteDialog: false,
     findAlbumId: async () => ALBUM_ID,
     getDurationMs: async (id) => findVideo(id).durationMs,
     getFileUri: async (id) => findVideo(id).uri,

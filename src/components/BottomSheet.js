@@ -31,7 +31,7 @@ export function BottomSheet({ title, description, onClose, children }) {
               <Text role="heading" style={typography.title}>
                 {title}
               </Text>
-              <Text aria-live="polite" style={typography.description}>
+              <Text accessibilityLiveRegion="polite" style={typography.description}>
                 {description}
               </Text>
             </View>

@@ -3,21 +3,32 @@ import { colors, layout, radii, spacing, TOUCH_TARGET_SIZE, typography } from '.
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const outlined = { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong };
+const OUTLINED_STYLE = { backgroundColor: colors.surfaceRaised, borderColor: colors.borderStrong };
 
 const VARIANTS = {
   primary: { color: colors.background, style: { backgroundColor: colors.text } },
-  secondary: { color: colors.text, style: outlined },
+  secondary: { color: colors.text, style: OUTLINED_STYLE },
   danger: { color: colors.text, style: { backgroundColor: colors.dangerFill } },
-  dangerOutline: { color: colors.danger, style: outlined },
+  dangerOutline: { color: colors.danger, style: OUTLINED_STYLE },
   disabled: { color: colors.textMuted, style: { backgroundColor: colors.surfaceRaised } },
   text: { color: colors.accentLight, style: { paddingHorizontal: spacing.sm } },
 };
 
-export function Button({ label, icon, variant = 'primary', isBusy, disabled, style, ...props }) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isBusy,
+  disabled,
+  maxFontScale,
+  style,
+  ...props
+}) {
   const { color, style: variantStyle } = VARIANTS[disabled ? 'disabled' : variant];
   return (
     <Touchable
+      // Without a label, Android replaces the name with "busy" for good.
+      aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       style={[styles.button, variantStyle, style]}
@@ -25,7 +36,9 @@ export function Button({ label, icon, variant = 'primary', isBusy, disabled, sty
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
       {!isBusy && icon && <Icon name={icon} size={19} color={color} />}
-      <Text style={[styles.label, { color }]}>{label}</Text>
+      <Text maxFontSizeMultiplier={maxFontScale} style={[styles.label, { color }]}>
+        {label}
+      </Text>
     </Touchable>
   );
 }

@@ -13,7 +13,11 @@ export function Dialog({ icon, iconColor, title, message, onClose, children }) {
       <ScrollView style={styles.card} contentContainerStyle={styles.content}>
         <View style={styles.header}>
           {icon && <IconBadge icon={icon} color={iconColor} />}
-          <Text role="heading" aria-live="polite" style={[typography.title, layout.fill]}>
+          <Text
+            role="heading"
+            accessibilityLiveRegion="polite"
+            style={[typography.title, layout.fill]}
+          >
             {title}
           </Text>
         </View>

@@ -1,15 +1,17 @@
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { layout, spacing, typography } from '../constants/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { IconBadge } from './IconBadge';
 
 /** Says what happened; `children` are the buttons for the next step. */
 export function EmptyState({ icon, iconColor, title, message, children }) {
   const isCompact = useIsShortWindow();
+  useAnnouncement(title);
   return (
     <ScrollView contentContainerStyle={[styles.content, !isCompact && styles.spaciousContent]}>
       {icon && <IconBadge icon={icon} color={iconColor} size={isCompact ? 64 : 80} />}
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <Text role="heading" style={styles.title}>
           {title}
         </Text>

@@ -14,7 +14,13 @@ export function ModalBackdrop({ label, style, onClose, children }) {
       onRequestClose={onClose}
     >
       <View style={[layout.fill, style]}>
-        <Pressable accessible={false} tabIndex={-1} style={styles.backdrop} onPress={onClose} />
+        <Pressable
+          testID="backdrop"
+          accessible={false}
+          tabIndex={-1}
+          style={styles.backdrop}
+          onPress={onClose}
+        />
         {children}
       </View>
     </Modal>

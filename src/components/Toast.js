@@ -1,10 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet, Text, View } from 'react-native';
-import { colors, layout, radii, spacing, surfaces, typography } from '../constants/theme';
+import { Animated, StyleSheet, Text, View } from 'react-native';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  layout,
+  PANEL_MAX_WIDTH,
+  radii,
+  spacing,
+  surfaces,
+  typography,
+} from '../constants/theme';
 import { useSetToast } from '../contexts/ToastContext';
 import { formatDetails, formatDuration, formatFileSize } from '../domain/formats';
 import { useAnimatedTransition } from '../hooks/useAnimatedTransition';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
 import { Thumbnail } from './Thumbnail';
@@ -20,6 +30,8 @@ const TONE_ICONS = {
 const formatRecordingDetails = ({ durationMs, quality, sizeBytes }) =>
   formatDetails([formatDuration(durationMs), quality, formatFileSize(sizeBytes)]);
 
+const ToastText = (props) => <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} {...props} />;
+
 export function Toast({ toast }) {
   const { tone, title, message, recording, isPersistent } = toast;
   const navigation = useNavigation();
@@ -27,10 +39,7 @@ export function Toast({ toast }) {
   const opacity = useAnimatedTransition(1, 0);
   const details = recording ? formatRecordingDetails(recording) : message;
 
-  useEffect(() => {
-    // Android announces a live region when it changes, but not reliably when it is mounted.
-    AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
-  }, [title, message]);
+  useAnnouncement([title, message].filter(Boolean).join('. '));
 
   useEffect(() => {
     if (isPersistent) {
@@ -54,12 +63,19 @@ export function Toast({ toast }) {
           <IconBadge {...TONE_ICONS[tone]} />
         )}
         <View style={layout.fill}>
-          <Text style={typography.label}>{title}</Text>
-          {details ? <Text style={styles.details}>{details}</Text> : null}
+          <ToastText style={typography.label}>{title}</ToastText>
+          {details ? <ToastText style={styles.details}>{details}</ToastText> : null}
         </View>
-        {recording && <Button label="View" style={styles.action} onPress={openRecording} />}
+        {recording && (
+          <Button
+            label="View"
+            maxFontScale={COMPACT_MAX_FONT_SCALE}
+            style={styles.action}
+            onPress={openRecording}
+          />
+        )}
       </View>
-      {recording && message && <Text style={styles.warning}>{message}</Text>}
+      {recording && message && <ToastText style={styles.warning}>{message}</ToastText>}
     </Animated.View>
   );
 }
@@ -68,7 +84,7 @@ const styles = StyleSheet.create({
   toast: {
     ...layout.column,
     ...surfaces.card,
-    maxWidth: 420,
+    maxWidth: PANEL_MAX_WIDTH,
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.toolbar,

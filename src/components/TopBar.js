@@ -1,8 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { layout, spacing, typography } from '../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, layout, spacing, typography } from '../constants/theme';
 import { IconButton } from './IconButton';
-
-const TITLE_MAX_FONT_SCALE = 1.4;
 
 export function TopBar({ title, subtitle, backIcon, backLabel, onBack, children }) {
   return (
@@ -10,7 +8,13 @@ export function TopBar({ title, subtitle, backIcon, backLabel, onBack, children 
       <IconButton icon={backIcon ?? 'arrow-back'} label={backLabel ?? 'Back'} onPress={onBack} />
       <View style={layout.fill}>
         {title && (
-          <Text role="heading" maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE} style={styles.title}>
+          <Text
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
         )}

@@ -5,7 +5,7 @@ export const colors = {
   border: '#1A2D45',
   borderStrong: '#2B4466',
   overlay: 'rgba(1, 9, 20, 0.78)',
-  scrim: 'rgba(1, 9, 20, 0.55)',
+  scrim: 'rgba(1, 9, 20, 0.62)',
   text: '#FFFFFF',
   textSecondary: '#C5D0DC',
   textMuted: '#9FB1C7',
@@ -24,6 +24,9 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radii = { tile: 12, card: 16, toolbar: 20, sheet: 24, full: 999 };
 
 export const TOUCH_TARGET_SIZE = 48;
+export const PANEL_MAX_WIDTH = 420;
+/** For text in a fixed-size area, which cannot grow or scroll. */
+export const COMPACT_MAX_FONT_SCALE = 1.3;
 const CONTENT_MAX_WIDTH = 520;
 export const TRANSITION_DURATION_MS = 200;
 

@@ -1,15 +1,24 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext } from 'react';
 import { createRepositories } from '../repositories/createRepositories';
 
 const ServicesContext = createContext(null);
 const RepositoriesContext = createContext(null);
 
-/** Provides `services` and the repositories built on them, both fixed for the life of the app. */
+// Android can recreate the activity, and so the React tree, while a save runs in the same process.
+// A second set of repositories would save that file again.
+const repositoriesByServices = new WeakMap();
+
+function getRepositories(services) {
+  if (!repositoriesByServices.has(services)) {
+    repositoriesByServices.set(services, createRepositories(services));
+  }
+  return repositoriesByServices.get(services);
+}
+
 export function ServicesProvider({ services, children }) {
-  const [repositories] = useState(() => createRepositories(services));
   return (
     <ServicesContext value={services}>
-      <RepositoriesContext value={repositories}>{children}</RepositoriesContext>
+      <RepositoriesContext value={getRepositories(services)}>{children}</RepositoriesContext>
     </ServicesContext>
   );
 }

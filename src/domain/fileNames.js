@@ -14,6 +14,11 @@ export function getFileStem(fileName) {
   return STEM_PATTERN.exec(fileName)?.[0] ?? null;
 }
 
+/** Whether `candidateName` is `fileName`, or that with a collision suffix such as "_2" or " (1)". */
+export function isCopyFileName(candidateName, fileName) {
+  return candidateName.replace(/^(VID_\d{8}_\d{6})(_\d+| \(\d+\))/, '$1') === fileName;
+}
+
 /**
  * Names a recording by its local start time, advanced to the first second that no name in
  * `existingFileNames` uses. A stem therefore identifies one recording, even after a clock change.

@@ -14,7 +14,7 @@ export function createCapabilityRepository({ camera }) {
 
     /** Call this once the camera permission is granted. */
     async loadCapabilities() {
-      const [back, front] = await Promise.all(['back', 'front'].map(getCapabilities));
+      const [back, front] = await Promise.all([getCapabilities('back'), getCapabilities('front')]);
       store.setState({ capabilitiesByFacing: { back, front } });
     },
   };

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { mergeListing, parseRecordingCache } from '../domain/recordings';
+import { indexById, mergeListing, parseRecordingCache } from '../domain/recordings';
 
 const CACHE_KEY = 'recordingCache';
 const ALBUM_ID_KEY = 'albumId';
@@ -11,14 +11,20 @@ const CACHE_MAX_COUNT = 3000;
  * The contents of Movies/SoloTake: the cached recordings, reconciled with the media store.
  * `listingStatus` is 'loading' until the first listing ends, then 'ready' or 'error'.
  */
-export function createRecordingRepository({ mediaStore, jsonStorage }) {
+export function createRecordingRepository({ mediaStore, fileSystem, jsonStorage }) {
   const store = createStore(() => ({ recordings: [], listingStatus: 'loading', listingCount: 0 }));
   // Listings run in order, so an older result never replaces a newer one.
   const enqueueListing = pLimit(1);
+  /**
+   * Listed videos whose files could not be opened. Their rows are hidden, not deleted: the check
+   * cannot tell a missing file from an unreadable one, and deleting a row deletes its file.
+   */
+  const missingIds = new Set();
   let albumId = null;
   let persistedRecordings = null;
 
   const getRecordings = () => store.getState().recordings;
+  const isFileMissing = ({ uri }) => fileSystem.getFileSize(uri) === null;
 
   function persistCache() {
     if (getRecordings() !== persistedRecordings) {
@@ -41,7 +47,7 @@ export function createRecordingRepository({ mediaStore, jsonStorage }) {
     store.setState({ recordings: persistedRecordings });
   }
 
-  async function listVideos() {
+  async function queryAlbum() {
     const listedAlbumId = albumId ?? (await mediaStore.findAlbumId());
     if (listedAlbumId === null) {
       return [];
@@ -54,23 +60,27 @@ export function createRecordingRepository({ mediaStore, jsonStorage }) {
     if (persistedRecordings === null) {
       await loadCache();
     }
-    try {
-      const videos = await listVideos();
-      store.setState(({ recordings, listingCount }) => ({
-        recordings: mergeListing(recordings, videos),
-        listingStatus: 'ready',
-        listingCount: listingCount + 1,
-      }));
-    } catch (error) {
+    const videos = await queryAlbum().catch((error) => {
       store.setState({ listingStatus: 'error' });
       throw error;
-    }
+    });
+    const presentVideos = videos.filter(
+      (video) => !(missingIds.has(video.id) && isFileMissing(video)),
+    );
+    store.setState(({ recordings, listingCount }) => ({
+      recordings: mergeListing(recordings, presentVideos),
+      listingStatus: 'ready',
+      listingCount: listingCount + 1,
+    }));
     persistCache();
-    return getRecordings();
+    return videos;
   }
 
-  /** Resolves to the current recordings. Rejects, leaving the cache intact, if the listing fails. */
-  const listRecordings = () => enqueueListing(reconcileRecordings);
+  /** Updates the store and resolves to every row. Rejects, leaving the cache intact, on failure. */
+  const listVideos = () => enqueueListing(reconcileRecordings);
+
+  /** Like listVideos, but reports a failure only through `listingStatus`. */
+  const refreshRecordings = () => listVideos().catch(() => null);
 
   function updateRecording(id, changes) {
     store.setState({
@@ -94,20 +104,33 @@ export function createRecordingRepository({ mediaStore, jsonStorage }) {
 
   return {
     store,
-    listRecordings,
+    listVideos,
+    refreshRecordings,
     loadDurationMs,
 
-    /** Like listRecordings, but reports a failure only through `listingStatus`. */
-    refreshRecordings: () => listRecordings().catch(() => null),
+    retryListing() {
+      store.setState({ listingStatus: 'loading' });
+      refreshRecordings();
+    },
+
+    /** Drops the entries of `recordings` whose files were deleted outside the app. */
+    hideMissingRecordings(recordings) {
+      const newIds = new Set(recordings.filter(isFileMissing).map(({ id }) => id));
+      if (newIds.size > 0) {
+        newIds.forEach((id) => missingIds.add(id));
+        store.setState({ recordings: getRecordings().filter(({ id }) => !newIds.has(id)) });
+      }
+    },
 
     /** Copies `fileUri` into the album and resolves to the listing that follows. */
     async importFile(fileUri) {
       setAlbumId(await mediaStore.saveVideo(fileUri));
-      return listRecordings();
+      return listVideos();
     },
 
     /** Caches `details` that the media store does not list, and resolves to the full recording. */
-    async addDetails(recording, details) {
+    async addDetails(id, details) {
+      const recording = indexById(getRecordings()).get(id);
       const changes = { ...details, durationMs: await loadDurationMs(recording) };
       updateRecording(recording.id, changes);
       persistCache();

@@ -4,7 +4,7 @@ import { getUriFileName } from '../domain/fileNames';
 const EXTRACTION_CONCURRENCY = 2;
 
 /** The time is part of the name because the media store can reuse a row number. */
-const getThumbnailName = ({ id, createdAt }) =>
+const getThumbnailFileName = ({ id, createdAt }) =>
   `${getUriFileName(id)}_${Date.parse(createdAt) || 0}.jpg`;
 
 /** One JPEG per recording, made on demand and deleted when the recording leaves the listing. */
@@ -14,7 +14,7 @@ export function createThumbnailRepository({ fileSystem, extractFrame, recordingR
   const extractionsByName = new Map();
 
   const getThumbnailUri = (recording) =>
-    fileSystem.getFileUri('thumbnails', getThumbnailName(recording));
+    fileSystem.getFileUri('thumbnails', getThumbnailFileName(recording));
 
   function findThumbnail(recording) {
     const uri = getThumbnailUri(recording);
@@ -27,7 +27,7 @@ export function createThumbnailRepository({ fileSystem, extractFrame, recordingR
   }
 
   async function extractThumbnail(recording) {
-    const name = getThumbnailName(recording);
+    const name = getThumbnailFileName(recording);
     const durationMs = await recordingRepository.loadDurationMs(recording);
     const frameUri = await extractFrame(recording.uri, Math.floor((durationMs ?? 0) / 2));
     const uri = await fileSystem.moveFile(frameUri, 'thumbnails', name);
@@ -39,7 +39,7 @@ export function createThumbnailRepository({ fileSystem, extractFrame, recordingR
   }
 
   function extractThumbnailOnce(recording) {
-    const name = getThumbnailName(recording);
+    const name = getThumbnailFileName(recording);
     if (!extractionsByName.has(name)) {
       extractionsByName.set(
         name,
@@ -50,8 +50,7 @@ export function createThumbnailRepository({ fileSystem, extractFrame, recordingR
   }
 
   recordingRepository.store.subscribe((state, previousState) => {
-    const wasListed = state.listingCount !== previousState.listingCount;
-    if (wasListed && state.recordings !== previousState.recordings) {
+    if (state.recordings !== previousState.recordings) {
       const listedIds = new Set(state.recordings.map(({ id }) => id));
       previousState.recordings.filter(({ id }) => !listedIds.has(id)).forEach(deleteThumbnail);
     }

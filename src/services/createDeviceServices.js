@@ -4,7 +4,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { AdSlot } from './AdSlot';
 import { camera } from './camera';
 import { fileSystem } from './fileSystem';
@@ -29,6 +29,8 @@ export function createDeviceServices() {
 
     /** `listener` returns true to consume the press. */
     addBackListener: (listener) => BackHandler.addEventListener('hardwareBackPress', listener),
+
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
 
     setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 

@@ -4,6 +4,7 @@ import { LEGACY_STORAGE_MAX_API_LEVEL } from '../constants/limits';
 import { ALBUM_NAME, ALBUM_PATH } from '../constants/video';
 
 const STALE_ROW_MAX_API_LEVEL = 29;
+const DELETE_DIALOG_MIN_API_LEVEL = 30;
 const ALBUM_FILE_PATTERN = new RegExp(`/${ALBUM_PATH}/[^/]+$`);
 
 const queryVideos = (album) => new Query().album(album).eq(AssetField.MEDIA_TYPE, MediaType.VIDEO);
@@ -75,6 +76,7 @@ export function createMediaStore(apiLevel) {
   return {
     /** Whether a file deleted by another app can leave its row in the listing. */
     canHaveStaleRows: apiLevel <= STALE_ROW_MAX_API_LEVEL,
+    hasDeleteDialog: apiLevel >= DELETE_DIALOG_MIN_API_LEVEL,
     findAlbumId,
     listVideos,
 
@@ -86,7 +88,7 @@ export function createMediaStore(apiLevel) {
 
     getFileUri: (id) => new Asset(id).getUri(),
 
-    /** From API 30 this shows a system dialog and rejects on refusal; below, it never rejects. */
+    /** Rejects if the user refuses the system dialog. Without that dialog it never rejects. */
     deleteVideos: (ids) => Asset.delete(ids.map((id) => new Asset(id))),
   };
 }

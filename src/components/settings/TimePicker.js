@@ -1,4 +1,4 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import {
   colors,
   radii,
@@ -11,17 +11,16 @@ import { formatApproximateDuration } from '../../domain/formats';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { Touchable } from '../Touchable';
 
+const SIDE_BY_SIDE_MIN_WIDTH = 700;
+
 /** The steppers in `children`, with `presets` (seconds, or null for Off) below or beside them. */
 export function TimePicker({ presets, selectedValue, onSelect, children }) {
-  const isLandscape = useIsLandscape();
+  const { width } = useWindowDimensions();
+  const isWide = useIsLandscape() && width >= SIDE_BY_SIDE_MIN_WIDTH;
   return (
-    <View style={[styles.picker, isLandscape && styles.widePicker]}>
-      <View style={[styles.steppers, isLandscape && styles.half]}>{children}</View>
-      <View
-        role="radiogroup"
-        aria-label="Presets"
-        style={[styles.presets, isLandscape && styles.half]}
-      >
+    <View style={[styles.picker, isWide && styles.widePicker]}>
+      <View style={[styles.steppers, isWide && styles.half]}>{children}</View>
+      <View role="radiogroup" aria-label="Presets" style={[styles.presets, isWide && styles.half]}>
         {presets.map((value) => {
           const isSelected = value === selectedValue;
           return (

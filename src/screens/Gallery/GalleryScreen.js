@@ -7,7 +7,7 @@ import { DeleteDialog } from '../../components/DeleteDialog';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import { colors } from '../../constants/theme';
+import { colors, COMPACT_MAX_FONT_SCALE } from '../../constants/theme';
 import { useRepositories, useServices } from '../../contexts/ServicesContext';
 import { formatCount } from '../../domain/formats';
 import { useDeletion } from '../../hooks/useDeletion';
@@ -28,6 +28,7 @@ function SelectionBar({ selection, onDelete }) {
       <Button
         label={isAllSelected ? 'Unselect all' : 'Select all'}
         variant="text"
+        maxFontScale={COMPACT_MAX_FONT_SCALE}
         onPress={toggleAll}
       />
       <IconButton
@@ -43,7 +44,7 @@ function SelectionBar({ selection, onDelete }) {
 
 export function GalleryScreen({ navigation }) {
   const { AdSlot } = useServices();
-  const { store, refreshRecordings } = useRepositories().recordingRepository;
+  const { store, refreshRecordings, retryListing } = useRepositories().recordingRepository;
   const recordings = useStore(store, (state) => state.recordings);
   const listingStatus = useStore(store, (state) => state.listingStatus);
   const selection = useSelection(recordings);
@@ -76,9 +77,7 @@ export function GalleryScreen({ navigation }) {
           onBack={navigation.goBack}
         />
       )}
-      {hasRecordings && listingStatus === 'error' && (
-        <ListingErrorNotice onRetry={refreshRecordings} />
-      )}
+      {hasRecordings && listingStatus === 'error' && <ListingErrorNotice onRetry={retryListing} />}
       {hasRecordings ? (
         <GalleryGrid
           recordings={recordings}
@@ -89,7 +88,7 @@ export function GalleryScreen({ navigation }) {
       ) : (
         <GalleryPlaceholder
           listingStatus={listingStatus}
-          onRetry={refreshRecordings}
+          onRetry={retryListing}
           onRecord={() => navigation.popToTop()}
         />
       )}

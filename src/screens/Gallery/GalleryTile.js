@@ -3,7 +3,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
-import { colors, layout, radii, spacing, typography } from '../../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  layout,
+  radii,
+  spacing,
+  typography,
+} from '../../constants/theme';
 import { formatRecordingDate } from '../../domain/formatRecordingDate';
 import { formatDuration } from '../../domain/formats';
 import { CAPTION_LINE_HEIGHT, CAPTION_MARGIN } from './gridMetrics';
@@ -19,8 +26,9 @@ function SelectionOverlay({ isSelected }) {
 }
 
 export const GalleryTile = memo(function GalleryTile(props) {
-  const { recording, metrics, isVisible, isSelecting, isSelected, onOpen, onToggle } = props;
-  const dateText = formatRecordingDate(recording.createdAt);
+  const { recording, metrics, todayMs, isVisible, isSelecting, isSelected, onOpen, onToggle } =
+    props;
+  const dateText = formatRecordingDate(recording.createdAt, new Date(todayMs));
   const durationText = formatDuration(recording.durationMs);
 
   return (
@@ -39,7 +47,7 @@ export const GalleryTile = memo(function GalleryTile(props) {
         <Thumbnail recording={recording} isVisible={isVisible} style={styles.thumbnail} />
         {isSelecting && <SelectionOverlay isSelected={isSelected} />}
         {durationText && (
-          <Text maxFontSizeMultiplier={1.4} style={styles.duration}>
+          <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.duration}>
             {durationText}
           </Text>
         )}
@@ -49,7 +57,7 @@ export const GalleryTile = memo(function GalleryTile(props) {
 });
 
 const styles = StyleSheet.create({
-  // The children are in the order of the accessible name, and are drawn bottom to top.
+  // WCAG's label-in-name rule needs the texts in the order of the accessible name.
   tile: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
   thumbnail: { flex: 1, borderRadius: radii.tile },
   overlay: {

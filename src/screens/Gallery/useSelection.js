@@ -4,11 +4,12 @@ import { useCallback, useMemo, useState } from 'react';
 export function useSelection(recordings) {
   const [toggledIds, setToggledIds] = useState(null);
 
+  if (toggledIds && recordings.length === 0) {
+    setToggledIds(null);
+  }
+
   const selectedIds = useMemo(
-    () =>
-      toggledIds && recordings.length > 0
-        ? new Set(recordings.map(({ id }) => id).filter((id) => toggledIds.has(id)))
-        : null,
+    () => toggledIds && new Set(recordings.map(({ id }) => id).filter((id) => toggledIds.has(id))),
     [recordings, toggledIds],
   );
 

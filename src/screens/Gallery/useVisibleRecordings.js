@@ -8,9 +8,10 @@ import { useRepositories, useServices } from '../../contexts/ServicesContext';
  */
 export function useVisibleRecordings() {
   const { mediaStore } = useServices();
-  const { recordingRepository, deletionRepository } = useRepositories();
+  const { recordingRepository } = useRepositories();
   const listingCount = useStore(recordingRepository.store, (state) => state.listingCount);
   const [visibleIds, setVisibleIds] = useState(new Set());
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const checkedIdsRef = useRef(new Set());
 
   useEffect(() => {
@@ -26,14 +27,14 @@ export function useVisibleRecordings() {
       recordingRepository.loadDurationMs(recording);
     }
     if (mediaStore.canHaveStaleRows) {
-      deletionRepository.removeMissingRecordings(uncheckedRecordings);
+      recordingRepository.hideMissingRecordings(uncheckedRecordings);
     }
-  }, [deletionRepository, listingCount, mediaStore, recordingRepository, visibleIds]);
+  }, [listingCount, mediaStore, recordingRepository, visibleIds]);
 
-  const handleViewableItemsChanged = useCallback(
-    ({ viewableItems }) => setVisibleIds(new Set(viewableItems.map(({ item }) => item.id))),
-    [],
-  );
+  const handleViewableItemsChanged = useCallback(({ viewableItems }) => {
+    setVisibleIds(new Set(viewableItems.map(({ item }) => item.id)));
+    setFirstVisibleIndex((previousIndex) => viewableItems[0]?.index ?? previousIndex);
+  }, []);
 
-  return { visibleIds, handleViewableItemsChanged };
+  return { visibleIds, firstVisibleIndex, handleViewableItemsChanged };
 }

@@ -9,7 +9,7 @@ import { VideoPlayback } from './VideoPlayback';
 export function PlayerScreen({ navigation, route }) {
   const { recording } = route.params;
   const { fileSystem } = useServices();
-  const { deletionRepository } = useRepositories();
+  const { recordingRepository } = useRepositories();
   const [sizeBytes, setSizeBytes] = useState(() => fileSystem.getFileSize(recording.uri));
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
   const isMissing = sizeBytes === null;
@@ -37,15 +37,20 @@ export function PlayerScreen({ navigation, route }) {
 
   useEffect(() => {
     if (isMissing) {
-      deletionRepository.removeMissingRecordings([recording]);
+      recordingRepository.hideMissingRecordings([recording]);
     }
-  }, [deletionRepository, isMissing, recording]);
+  }, [isMissing, recording, recordingRepository]);
 
   const actions = { onBack: navigation.goBack, onDelete: () => requestDeletion([recording.id]) };
   return (
     <>
       {isMissing || hasPlaybackFailed ? (
-        <UnavailableVideo isDamaged={!isMissing} onOpenGallery={openGallery} {...actions} />
+        <UnavailableVideo
+          isDamaged={!isMissing}
+          onOpenGallery={openGallery}
+          onRetry={() => setHasPlaybackFailed(false)}
+          {...actions}
+        />
       ) : (
         <VideoPlayback
           recording={recording}

@@ -10,26 +10,34 @@ const SEEK_SETTLE_MS = 400;
 /** The Android default of 128 steps would be 14 s each in a 30 min video. */
 const STEP_COUNT = 1000;
 
-export function SeekBar({ playback: { player, durationSec, hasEnded, seekTo }, onDragChange }) {
+export function SeekBar({ playback: { player, isPlaying, durationSec, hasEnded, seekTo } }) {
   const [positionSec, setPositionSec] = useState(0);
-  const isDraggingRef = useRef(false);
-  const lastSeekMsRef = useRef(-Infinity);
+  const dragRef = useRef(null);
+  const lastSeekAtMsRef = useRef(-Infinity);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
-    if (!isDraggingRef.current && performance.now() - lastSeekMsRef.current >= SEEK_SETTLE_MS) {
+    if (!dragRef.current && performance.now() - lastSeekAtMsRef.current >= SEEK_SETTLE_MS) {
       setPositionSec(currentTime);
     }
   });
 
-  function setDragging(isDragging) {
-    isDraggingRef.current = isDragging;
-    onDragChange(isDragging);
-  }
-
   function seekToPosition(newPositionSec) {
-    lastSeekMsRef.current = performance.now();
+    lastSeekAtMsRef.current = performance.now();
     setPositionSec(newPositionSec);
     seekTo(newPositionSec);
+  }
+
+  function startDrag() {
+    dragRef.current = { wasPlaying: isPlaying };
+    player.pause();
+  }
+
+  function finishDrag(finalPositionSec) {
+    seekToPosition(finalPositionSec);
+    if (dragRef.current?.wasPlaying) {
+      player.play();
+    }
+    dragRef.current = null;
   }
 
   // The slider warns if its range is empty, which it is while the duration is unknown.
@@ -41,12 +49,11 @@ export function SeekBar({ playback: { player, durationSec, hasEnded, seekTo }, o
     <View style={styles.row}>
       <Text style={styles.position}>{positionText}</Text>
       <Slider
-        // The slider passes its props to the native view, which does not know aria-label.
+        // The native view reads only the accessibility* props, and a browser only the aria-* ones.
         accessibilityLabel="Position"
-        aria-valuemin={0}
-        aria-valuemax={Math.round(durationSec)}
+        accessibilityValue={{ text: `${positionText} of ${durationText}` }}
         aria-valuenow={Math.floor(positionSec)}
-        aria-valuetext={`${positionText} of ${durationText}`}
+        aria-valuemax={Math.round(durationSec)}
         style={styles.slider}
         value={positionSec}
         maximumValue={rangeSec}
@@ -55,12 +62,9 @@ export function SeekBar({ playback: { player, durationSec, hasEnded, seekTo }, o
         // Android draws this track translucent, so a darker colour would vanish.
         maximumTrackTintColor={colors.textMuted}
         thumbTintColor={colors.recording}
-        onSlidingStart={() => setDragging(true)}
+        onSlidingStart={startDrag}
         onValueChange={seekToPosition}
-        onSlidingComplete={(finalPositionSec) => {
-          seekToPosition(finalPositionSec);
-          setDragging(false);
-        }}
+        onSlidingComplete={finishDrag}
       />
       <Text style={styles.duration}>{durationText}</Text>
     </View>
@@ -69,7 +73,8 @@ export function SeekBar({ playback: { player, durationSec, hasEnded, seekTo }, o
 
 const styles = StyleSheet.create({
   row: { ...layout.row, gap: spacing.sm },
-  slider: { flex: 1, height: TOUCH_TARGET_SIZE },
+  // This styles a wrapper; as a row it stretches the native view to the full touch height.
+  slider: { flex: 1, flexDirection: 'row', height: TOUCH_TARGET_SIZE },
   position: { ...typography.label, ...typography.tabular, fontSize: 14 },
   duration: {
     ...typography.body,

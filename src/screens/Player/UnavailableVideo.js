@@ -4,7 +4,7 @@ import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { colors } from '../../constants/theme';
 
-export function UnavailableVideo({ isDamaged, onBack, onOpenGallery, onDelete }) {
+export function UnavailableVideo({ isDamaged, onBack, onOpenGallery, onRetry, onDelete }) {
   return (
     <Screen>
       <TopBar onBack={onBack} />
@@ -14,11 +14,16 @@ export function UnavailableVideo({ isDamaged, onBack, onOpenGallery, onDelete })
         title="This video is no longer available"
         message={
           isDamaged
-            ? 'The file is damaged and can’t be played.'
+            ? 'It can’t be played. The file is probably damaged.'
             : 'It was moved or deleted outside SoloTake.'
         }
       >
-        <Button label="Back to Gallery" onPress={onOpenGallery} />
+        {/* The player reports a busy decoder in the same way as a damaged file. */}
+        {isDamaged ? (
+          <Button label="Try again" icon="refresh" onPress={onRetry} />
+        ) : (
+          <Button label="Back to Gallery" onPress={onOpenGallery} />
+        )}
         {isDamaged && (
           <Button label="Delete" icon="trash" variant="dangerOutline" onPress={onDelete} />
         )}

@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import { useState } from 'react';
+
 import { Pressable, StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -27,9 +27,9 @@ export function VideoPlayback({ recording, sizeBytes, onBack, onDelete, onError 
   const playback = usePlayback(recording, onError);
   const sharing = useShareAction(() => shareRepository.shareRecording(recording));
   const isLandscape = useIsLandscape();
-  const [isDragging, setIsDragging] = useState(false);
+
   const { areControlsVisible, toggleControls } = useControlsVisibility(
-    playback.isPlaying && !isDragging && !sharing.isSharing,
+    playback.isPlaying && !sharing.isSharing,
   );
 
   function pauseAndDelete() {
@@ -66,7 +66,7 @@ export function VideoPlayback({ recording, sizeBytes, onBack, onDelete, onError 
           onBack={onBack}
         />
       }
-      seekBar={<SeekBar playback={playback} onDragChange={setIsDragging} />}
+      seekBar={<SeekBar playback={playback} />}
       onDelete={pauseAndDelete}
     />
   );

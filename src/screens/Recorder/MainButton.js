@@ -1,16 +1,22 @@
 import { Animated, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { colors, layout, radii, spacing, typography } from '../../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  layout,
+  radii,
+  spacing,
+  typography,
+} from '../../constants/theme';
 import { useAnimatedTransition } from '../../hooks/useAnimatedTransition';
 
 const LABELS = { countdown: 'Cancel', recording: 'Stop' };
-const LABEL_MAX_FONT_SCALE = 1.3;
 
 export const MAIN_BUTTON_WIDTH = 120;
 
 function CenterShape({ isVisible, style }) {
-  const progress = useAnimatedTransition(isVisible ? 1 : 0);
+  const progress = useAnimatedTransition(isVisible ? 1 : 0, 0);
   const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.5, 1] });
   return <Animated.View style={[style, { opacity: progress, transform: [{ scale }] }]} />;
 }
@@ -40,7 +46,7 @@ export function MainButton({ state, disabled, onPress }) {
         )}
       </View>
       <View style={styles.pill}>
-        <Text maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE} numberOfLines={1} style={styles.label}>
+        <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -1,7 +1,9 @@
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { colors, layout, radii, spacing, surfaces, typography } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 export function ProgressCard({ label }) {
+  useAnnouncement(label);
   return (
     <View style={[layout.fill, layout.center]}>
       <View style={styles.card}>

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layout } from '../../constants/theme';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { usePermissions } from '../../hooks/usePermissions';
@@ -23,6 +24,8 @@ export function RecorderScreen() {
   const { statuses } = usePermissions();
   const isFocused = useIsFocused();
   const isLandscape = useIsLandscape();
+  const { top: topInset } = useSafeAreaInsets();
+  const isDimmed = state === 'countdown' || state === 'saving';
   const isIdle = state === 'idle';
   const isCameraUnavailable = isIdle && cameraStatus === 'unavailable';
   const hasAudio = statuses.microphone === 'granted';
@@ -40,7 +43,8 @@ export function RecorderScreen() {
           isTorchOn={settings.flashOn && state === 'recording'}
         />
       )}
-      {(state === 'countdown' || state === 'saving') && <View style={styles.scrim} />}
+      {/* While nothing else is dimmed, the status bar still needs a backing. */}
+      <View style={[styles.scrim, { height: isDimmed ? '100%' : topInset }]} />
       {isCameraUnavailable && <View style={styles.cover} />}
     </>
   );
@@ -81,7 +85,7 @@ export function RecorderScreen() {
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...layout.absoluteFill, backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', width: '100%', backgroundColor: colors.scrim },
   cover: { ...layout.absoluteFill, backgroundColor: colors.background },
   recordingBorder: {
     ...layout.absoluteFill,

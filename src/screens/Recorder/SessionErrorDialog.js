@@ -18,15 +18,14 @@ const CAMERA_ERRORS = {
 };
 
 function SaveErrorDialog({ onDismiss }) {
-  const { unsavedFiles, causeMessage, hasRetryFailed, isBusy, retrySaving } = useUnsavedVideos();
-  const isResolved = unsavedFiles.length === 0;
+  const { hasFailure, causeMessage, hasRetryFailed, isBusy, retrySaving } = useUnsavedVideos();
 
   // Automatic retries can resolve the error too.
   useEffect(() => {
-    if (isResolved) {
+    if (!hasFailure) {
       onDismiss();
     }
-  }, [isResolved, onDismiss]);
+  }, [hasFailure, onDismiss]);
 
   return (
     <Dialog

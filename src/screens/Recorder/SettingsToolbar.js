@@ -2,13 +2,21 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { useSettingControls } from '../../components/settings/useSettingControls';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, spacing, surfaces, typography } from '../../constants/theme';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  PANEL_MAX_WIDTH,
+  radii,
+  spacing,
+  surfaces,
+  typography,
+} from '../../constants/theme';
 
 /** Five columns share the width, so the text shrinks to fit instead of wrapping. */
 const FITTED_TEXT_PROPS = {
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.3,
+  maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE,
 };
 
 function ToolbarControl({ control: { label, icon, value, isChecked, onPress }, disabled }) {
@@ -46,13 +54,13 @@ const styles = StyleSheet.create({
     ...surfaces.overlay,
     flexDirection: 'row',
     width: '100%',
-    maxWidth: 420,
+    maxWidth: PANEL_MAX_WIDTH,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.toolbar,
   },
   disabled: { opacity: 0.4 },
   control: {
-    // The children are in the order of the accessible name, and are drawn bottom to top.
+    // WCAG's label-in-name rule needs the texts in the order of the accessible name.
     flexDirection: 'column-reverse',
     flexGrow: 1,
     flexShrink: 1,

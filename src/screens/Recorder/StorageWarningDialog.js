@@ -14,7 +14,7 @@ const WARNING_TITLES = {
 export function StorageWarningDialog({ controller, sessionOptions }) {
   const warning = useStore(controller.store, (state) => state.storageWarning);
   const navigation = useNavigation();
-  const { dismissStorageWarning, confirmStorageWarning } = controller;
+  const { dismissStorageWarning, confirmStorageWarning, pressWarningBackdrop } = controller;
 
   function openGallery() {
     dismissStorageWarning();
@@ -31,7 +31,7 @@ export function StorageWarningDialog({ controller, sessionOptions }) {
         iconColor={colors.danger}
         title="Not enough storage"
         message={`This phone has less than ${STORAGE_RESERVE_BYTES / MEBIBYTE} MB free. Delete some videos or other files, then try again.`}
-        onClose={dismissStorageWarning}
+        onClose={pressWarningBackdrop}
       >
         <Button label="Close" variant="secondary" onPress={dismissStorageWarning} />
         <Button label="Open Gallery" onPress={openGallery} />
@@ -44,7 +44,7 @@ export function StorageWarningDialog({ controller, sessionOptions }) {
       iconColor={colors.warning}
       title={WARNING_TITLES[warning.type]}
       message={`There’s room for about ${formatApproximateDuration(warning.recordableSec)} in ${sessionOptions.quality}. SoloTake will stop and save before storage runs out.`}
-      onClose={dismissStorageWarning}
+      onClose={pressWarningBackdrop}
     >
       <Button label="Cancel" variant="secondary" onPress={dismissStorageWarning} />
       <Button label="Record anyway" onPress={() => confirmStorageWarning(sessionOptions)} />

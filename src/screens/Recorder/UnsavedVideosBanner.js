@@ -4,7 +4,16 @@ import { Button } from '../../components/Button';
 import { DeleteDialog } from '../../components/DeleteDialog';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { colors, layout, radii, spacing, surfaces, typography } from '../../constants/theme';
+import {
+  colors,
+  layout,
+  PANEL_MAX_WIDTH,
+  radii,
+  spacing,
+  surfaces,
+  TOUCH_TARGET_SIZE,
+  typography,
+} from '../../constants/theme';
 import { useRepositories, useServices } from '../../contexts/ServicesContext';
 import { useSetToast } from '../../contexts/ToastContext';
 import { formatCount } from '../../domain/formats';
@@ -21,11 +30,11 @@ export function UnsavedVideosBanner() {
   const { isSharing, startSharing } = useShareAction(() => shareFile(newestFile.uri));
   const [fileToDelete, setFileToDelete] = useState(null);
 
-  function deleteFile() {
+  async function deleteFile() {
     setFileToDelete(null);
-    pendingRepository
-      .deleteUnsavedFile(fileToDelete)
-      .catch(() => setToast({ tone: 'warning', title: 'Not deleted' }));
+    if (!(await pendingRepository.deleteUnsavedFile(fileToDelete))) {
+      setToast({ tone: 'warning', title: 'Not deleted' });
+    }
   }
 
   if (!newestFile) {
@@ -37,7 +46,7 @@ export function UnsavedVideosBanner() {
         <Icon name="alert-circle" size={20} color={colors.warning} />
         <Text style={styles.title}>{formatCount(unsavedFiles.length, 'video')} not saved</Text>
       </View>
-      <Text aria-live="polite" style={typography.caption}>
+      <Text accessibilityLiveRegion="polite" style={typography.caption}>
         {hasRetryFailed && 'That didn’t work. '}
         {causeMessage}
         {unsavedFiles.length > 1 && ' Share and Delete apply to the newest.'}
@@ -76,7 +85,7 @@ const styles = StyleSheet.create({
     ...surfaces.card,
     gap: 2,
     width: '100%',
-    maxWidth: 420,
+    maxWidth: PANEL_MAX_WIDTH,
     padding: spacing.md,
     borderRadius: radii.toolbar,
     borderColor: colors.warning,
@@ -84,5 +93,5 @@ const styles = StyleSheet.create({
   row: { ...layout.row, gap: spacing.sm },
   title: { ...typography.label, flex: 1 },
   actions: { marginTop: spacing.sm },
-  retry: { flex: 1, minHeight: 48 },
+  retry: { flex: 1, minHeight: TOUCH_TARGET_SIZE },
 });

@@ -1,17 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useCallback, useState } from 'react';
+
 import { useStore } from 'zustand';
 import { useRepositories, useServices } from '../../contexts/ServicesContext';
 import { useSetToast } from '../../contexts/ToastContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useForegroundChange } from '../../hooks/useForegroundChange';
 import { createRecorderController } from './controller/createRecorderController';
 import { createNoticeToast } from './noticeToasts';
 
+/** The other states are announced by the card, dialog or toast that they show. */
 const STATE_ANNOUNCEMENTS = {
   countdown: 'Countdown started',
   recording: 'Recording',
-  saving: 'Saving',
 };
 
 /** Connects a controller to the app. Per-second values are left to the components that show them. */
@@ -39,11 +40,7 @@ export function useRecorder() {
     }, [controller, services]),
   );
 
-  useEffect(() => {
-    if (STATE_ANNOUNCEMENTS[state]) {
-      AccessibilityInfo.announceForAccessibility(STATE_ANNOUNCEMENTS[state]);
-    }
-  }, [state]);
+  useAnnouncement(STATE_ANNOUNCEMENTS[state]);
 
   return { controller, state, cameraStatus };
 }

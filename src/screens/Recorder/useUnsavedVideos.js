@@ -27,6 +27,7 @@ export function useUnsavedVideos() {
 
   return {
     unsavedFiles,
+    hasFailure: failureCause !== null,
     causeMessage: CAUSE_MESSAGES[failureCause ?? 'unknown'],
     hasRetryFailed: retriedFiles === unsavedFiles,
     isBusy,

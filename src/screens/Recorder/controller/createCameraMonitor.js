@@ -20,13 +20,5 @@ export function createCameraMonitor() {
     store.setState({ cameraStatus });
   }
 
-  const getStatus = () => store.getState().cameraStatus;
-
-  return {
-    store,
-    getStatus,
-    setStatus,
-    suspendTimeout,
-    resumeTimeout: () => setStatus(getStatus()),
-  };
+  return { store, getStatus: () => store.getState().cameraStatus, setStatus, suspendTimeout };
 }

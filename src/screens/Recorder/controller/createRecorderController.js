@@ -23,7 +23,7 @@ export function createRecorderController({ services, pendingRepository, onNotice
   let camera = null;
   let isForeground = true;
   let sessionHandle = null;
-  let lastPressMs = -Infinity;
+  let lastPressedAtMs = -Infinity;
 
   const getSession = () => store.getState().session;
 
@@ -54,7 +54,7 @@ export function createRecorderController({ services, pendingRepository, onNotice
     }
     const sessionId = getSession().id + 1;
     const dispatch = (event) => dispatchEvent({ ...event, sessionId });
-    store.setState({ storageWarning: null });
+    dismissStorageWarning();
     sessionHandle = runRecorderSession(
       { services, pendingRepository, camera, cameraMonitor, dispatch, onNotice },
       options,
@@ -74,8 +74,8 @@ export function createRecorderController({ services, pendingRepository, onNotice
 
   function ignoreDoubleTap(handlePress) {
     return (...args) => {
-      if (performance.now() - lastPressMs >= DOUBLE_TAP_INTERVAL_MS) {
-        lastPressMs = performance.now();
+      if (performance.now() - lastPressedAtMs >= DOUBLE_TAP_INTERVAL_MS) {
+        lastPressedAtMs = performance.now();
         handlePress(...args);
       }
     };
@@ -94,6 +94,8 @@ export function createRecorderController({ services, pendingRepository, onNotice
       restartCamera();
     }
   }
+
+  const dismissStorageWarning = () => store.setState({ storageWarning: null });
 
   cameraMonitor.store.subscribe(({ cameraStatus }) =>
     sessionHandle?.handleCameraStatus(cameraStatus),
@@ -122,8 +124,9 @@ export function createRecorderController({ services, pendingRepository, onNotice
       if (!isForeground) {
         sessionHandle?.endSession('background');
         cameraMonitor.suspendTimeout();
-      } else if (camera) {
-        cameraMonitor.resumeTimeout();
+      } else if (camera && !isSessionActive(getSession().state)) {
+        // Another app may have taken the camera meanwhile, which only a rebind reveals.
+        restartCamera();
       }
       updateWakeLock();
     },
@@ -138,12 +141,15 @@ export function createRecorderController({ services, pendingRepository, onNotice
 
     confirmStorageWarning(options) {
       // The second half of a double tap on the dialog can land on the main button.
-      lastPressMs = performance.now();
-      store.setState({ storageWarning: null });
+      lastPressedAtMs = performance.now();
+      dismissStorageWarning();
       startSession(options);
     },
 
-    dismissStorageWarning: () => store.setState({ storageWarning: null }),
+    dismissStorageWarning,
+
+    // The second half of a double tap on the main button lands on the warning's backdrop.
+    pressWarningBackdrop: ignoreDoubleTap(dismissStorageWarning),
 
     /** Returns whether the press was consumed. */
     pressBack() {

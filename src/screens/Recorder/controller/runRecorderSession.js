@@ -13,6 +13,7 @@ const TICK_MAX_LATENESS_MS = 250;
 export function runRecorderSession(dependencies, options) {
   const { services, pendingRepository, camera, cameraMonitor, dispatch, onNotice } = dependencies;
   const { countdownSec, durationSec, soundCuesEnabled, quality, cameraFacing, hasAudio } = options;
+  const targetMs = durationSec === null ? null : durationSec * 1000;
   let stage = 'countdown';
   let capture = null;
   let hasTimedOut = false;
@@ -49,9 +50,9 @@ export function runRecorderSession(dependencies, options) {
     services.soundCues.stopCue().catch(() => {});
     capture = startCapture({
       camera,
-      durationSec,
+      targetMs,
       getFreeBytes: services.fileSystem.getFreeBytes,
-      getCaptureSize: pendingRepository.getCaptureSize,
+      getCaptureSizeBytes: pendingRepository.getCaptureSizeBytes,
       callbacks: {
         onTick: (elapsedMs) => dispatch({ type: 'recordingTicked', elapsedMs }),
         onStop: () => dispatch({ type: 'recordingStopped' }),
@@ -59,14 +60,12 @@ export function runRecorderSession(dependencies, options) {
       },
     });
     dispatch({ type: 'recordingStarted' });
-    const savePromise = pendingRepository
-      .saveCapture(capture.fileUriPromise, {
-        startedAtMs: Date.now(),
-        details: { quality, cameraFacing, hasAudio },
-      })
-      .catch(() => ({ status: 'failed' }));
+    const savePromise = pendingRepository.saveCapture(capture.outcomePromise, {
+      startedAtMs: Date.now(),
+      details: { quality, cameraFacing, hasAudio },
+    });
 
-    const stopReason = await capture.stopReasonPromise;
+    const { stopReason } = await capture.outcomePromise;
     playCue(isPlannedStop(stopReason) ? 'end' : 'alert');
     const result = await savePromise;
     if (result.status !== 'saved' && isPlannedStop(stopReason)) {
@@ -92,7 +91,6 @@ export function runRecorderSession(dependencies, options) {
     }
   }
 
-  const targetMs = durationSec === null ? null : durationSec * 1000;
   dispatch({ type: 'countdownStarted', countdownSec, targetMs });
   const cancelTimer = startCountdown({
     countdownSec,
@@ -117,6 +115,7 @@ export function runRecorderSession(dependencies, options) {
       }
       cancelCountdown();
       if (reason === 'background') {
+        playCue('alert');
         onNotice({ type: 'countdownInterrupted' });
       }
     },

@@ -11,26 +11,25 @@ const FIRST_DATA_TIMEOUT_MS = 10_000;
 /**
  * Runs one recordAsync call together with the timers that supervise it. `onStop` fires once, when
  * a stop is requested or the camera stops by itself. `onTimeout` fires if the camera does not
- * answer a stop. Neither returned promise rejects.
+ * answer a stop. `outcomePromise` never rejects.
  */
-export function startCapture({ camera, durationSec, getFreeBytes, getCaptureSize, callbacks }) {
-  const targetMs = durationSec === null ? null : durationSec * 1000;
+export function startCapture({ camera, targetMs, getFreeBytes, getCaptureSizeBytes, callbacks }) {
   const startedAtMs = performance.now();
   const getElapsedMs = () => performance.now() - startedAtMs;
   const timerIds = {};
-  let stop = null;
+  let stopInfo = null;
   let freeBytes = Infinity;
 
   const clearTimers = () => Object.values(timerIds).forEach((timerId) => clearTimeout(timerId));
 
   function markStopped(requestedReason) {
-    stop = { requestedReason, elapsedMs: getElapsedMs() };
+    stopInfo = { requestedReason, elapsedMs: getElapsedMs() };
     clearTimers();
     callbacks.onStop();
   }
 
   function stopCapture(requestedReason) {
-    if (!stop) {
+    if (!stopInfo) {
       camera.stopRecording();
       markStopped(requestedReason);
       timerIds.stopTimeout = setTimeout(callbacks.onTimeout, STOP_TIMEOUT_MS);
@@ -54,7 +53,7 @@ export function startCapture({ camera, durationSec, getFreeBytes, getCaptureSize
   async function pollStorage() {
     timerIds.poll = setTimeout(pollStorage, STORAGE_POLL_INTERVAL_MS);
     await updateFreeBytes();
-    const sizeBytes = getCaptureSize();
+    const sizeBytes = getCaptureSizeBytes();
     if (!canFitCopy({ freeBytes, sizeBytes })) {
       stopCapture('storage');
     } else if (sizeBytes === 0 && getElapsedMs() >= FIRST_DATA_TIMEOUT_MS) {
@@ -62,25 +61,25 @@ export function startCapture({ camera, durationSec, getFreeBytes, getCaptureSize
     }
   }
 
-  function finishCapture(fileUri) {
-    if (!stop) {
+  async function finishCapture(fileUri) {
+    if (!stopInfo) {
       markStopped(null);
     }
     clearTimers();
-    return fileUri;
+    await updateFreeBytes();
+    const hasFileUri = fileUri !== null;
+    return {
+      fileUri,
+      stopReason: resolveStopReason({ ...stopInfo, hasFileUri, targetMs, freeBytes }),
+    };
   }
 
-  const fileUriPromise = camera
-    .recordAsync(durationSec === null ? {} : { maxDuration: durationSec })
+  const outcomePromise = camera
+    .recordAsync(targetMs === null ? {} : { maxDuration: targetMs / 1000 })
     // The result is undefined after an unmount, and its uri is '' before the first key frame.
     .then((result) => result?.uri || null)
     .catch(() => null)
     .then(finishCapture);
-
-  const stopReasonPromise = fileUriPromise.then(async (fileUri) => {
-    await updateFreeBytes();
-    return resolveStopReason({ ...stop, hasFileUri: fileUri !== null, targetMs, freeBytes });
-  });
 
   scheduleTick();
   timerIds.poll = setTimeout(pollStorage, STORAGE_POLL_INTERVAL_MS);
@@ -91,5 +90,5 @@ export function startCapture({ camera, durationSec, getFreeBytes, getCaptureSize
     );
   }
 
-  return { stopCapture, fileUriPromise, stopReasonPromise };
+  return { stopCapture, outcomePromise };
 }

@@ -1,11 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useRepositories, useServices } from '../contexts/ServicesContext';
-import { isPermissionSatisfied } from '../domain/permissions';
-import { useForegroundChange } from './useForegroundChange';
-import { usePermissions } from './usePermissions';
-import { useSaveRetry } from './useSaveRetry';
+import { useRepositories, useServices } from './contexts/ServicesContext';
+import { isPermissionSatisfied } from './domain/permissions';
+import { useForegroundChange } from './hooks/useForegroundChange';
+import { usePermissions } from './hooks/usePermissions';
+import { useSaveRetry } from './hooks/useSaveRetry';
 
 /**
  * Loads and refreshes the shared state at launch, on a return to the foreground and when a
