@@ -26,7 +26,7 @@ import {
   listPendingFiles,
   listSavedFiles,
   readStoredValue,
-  READY,
+  READY_LABEL,
   recordVideo,
   startSession,
 } from './helpers/recorder';
@@ -82,7 +82,7 @@ it('3. counts down, records 10 s, saves, and lists the video first', async () =>
   addVideos(2);
   await launchApp({ settings: { countdownSec: 5, durationSec: 10 } });
 
-  await pressButton(READY);
+  await pressButton(READY_LABEL);
   for (const digit of ['5', '4', '3', '2', '1']) {
     expect(screen.getByText(digit)).toBeOnTheScreen();
     await advanceTimers(1000);
@@ -117,7 +117,7 @@ it('5. returns to idle without a file when cancelled at 6', async () => {
   await pressButton('Cancel');
   await advanceTimers(20_000);
 
-  expect(getButton(READY)).toBeEnabled();
+  expect(getButton(READY_LABEL)).toBeEnabled();
   expect(device.captures).toEqual([]);
   expect(device.files.size).toBe(0);
 });
@@ -213,7 +213,7 @@ it('11. shows no ad from the countdown through saving', async () => {
   await launchApp({ settings: { countdownSec: 3, durationSec: 5 }, services: { AdSlot } });
   expect(screen.getByText('Ad for recorderIdle')).toBeOnTheScreen();
 
-  await pressButton(READY);
+  await pressButton(READY_LABEL);
   for (const [stageText, stageDurationMs] of [
     ['Get into position', 3000],
     ['Stop', 5500],

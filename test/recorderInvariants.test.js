@@ -18,7 +18,7 @@ import {
   returnToApp,
   runEvent,
 } from './helpers/app';
-import { listPendingFiles, listSavedFiles, READY } from './helpers/recorder';
+import { listPendingFiles, listSavedFiles, READY_LABEL } from './helpers/recorder';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 20270111);
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 30);
@@ -34,9 +34,9 @@ async function pressIfShown(label) {
 }
 
 const COMMANDS = {
-  tapMainButton: () => pressIfShown(new RegExp(`^(${READY}|Cancel|Stop)$`)),
+  pressMainButton: () => pressIfShown(new RegExp(`^(${READY_LABEL}|Cancel|Stop)$`)),
   dismissError: () => pressIfShown(/^(OK|Later|Retry)$/),
-  tryAgain: () => pressIfShown('Try again'),
+  retrySave: () => pressIfShown('Try again'),
   pressBack: () => isInteractive() && pressBack(),
   advanceClock: advanceTimers,
   leaveApp: () => isProcessAlive() && leaveApp(),
@@ -55,10 +55,10 @@ const createCommand = (weight, name, argument = fc.constant(undefined)) => ({
 });
 
 const commandArbitrary = fc.oneof(
-  createCommand(10, 'tapMainButton'),
+  createCommand(10, 'pressMainButton'),
   createCommand(14, 'advanceClock', fc.constantFrom(100, 350, 600, 1000, 2500, 6000, 12_000)),
   createCommand(3, 'dismissError'),
-  createCommand(1, 'tryAgain'),
+  createCommand(1, 'retrySave'),
   createCommand(1, 'pressBack'),
   createCommand(1, 'leaveApp'),
   createCommand(3, 'returnToApp'),
@@ -117,7 +117,7 @@ function expectNoCueDuringCapture() {
 /** A capture may start only from a tap on "I'm ready" or from a countdown that is still shown. */
 async function runCommand([name, argument]) {
   const captureCount = device.captures.length;
-  const mayStartCapture = name === 'tapMainButton' ? !isCountingDown() : isCountingDown();
+  const mayStartCapture = name === 'pressMainButton' ? !isCountingDown() : isCountingDown();
   await COMMANDS[name](argument);
   expect(device.captures.length).toBeLessThanOrEqual(captureCount + Number(mayStartCapture));
 }

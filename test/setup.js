@@ -9,20 +9,20 @@ jest.mock('expo-file-system', () => require('./fakes/expoFileSystem'));
 jest.mock('expo-file-system/legacy', () => require('./fakes/expoFileSystem'));
 jest.mock('expo-media-library', () => require('./fakes/expoMediaLibrary'));
 jest.mock('expo-video', () => require('./fakes/expoVideo'));
-jest.mock('expo-keep-awake', () => require('./fakes/smallLibraries').expoKeepAwake);
-jest.mock('expo-linking', () => require('./fakes/smallLibraries').expoLinking);
-jest.mock('expo-sharing', () => require('./fakes/smallLibraries').expoSharing);
-jest.mock('expo-splash-screen', () => require('./fakes/smallLibraries').expoSplashScreen);
-jest.mock('expo-video-thumbnails', () => require('./fakes/smallLibraries').expoVideoThumbnails);
+jest.mock('expo-keep-awake', () => require('./fakes/minorNativeModules').expoKeepAwake);
+jest.mock('expo-linking', () => require('./fakes/minorNativeModules').expoLinking);
+jest.mock('expo-sharing', () => require('./fakes/minorNativeModules').expoSharing);
+jest.mock('expo-splash-screen', () => require('./fakes/minorNativeModules').expoSplashScreen);
+jest.mock('expo-video-thumbnails', () => require('./fakes/minorNativeModules').expoVideoThumbnails);
 jest.mock(
   '@react-native-async-storage/async-storage',
-  () => require('./fakes/smallLibraries').asyncStorage,
+  () => require('./fakes/minorNativeModules').asyncStorage,
 );
 jest.mock('expo-constants', () => ({ expoConfig: require('../app.json').expo }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   requireNativeModule: (name) =>
-    ({ CameraCapabilities: require('./fakes/smallLibraries').cameraCapabilities })[name],
+    ({ CameraCapabilities: require('./fakes/minorNativeModules').cameraCapabilities })[name],
 }));
 
 Object.defineProperty(Platform, 'Version', { get: () => device.apiLevel });

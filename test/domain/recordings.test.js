@@ -1,5 +1,3 @@
-import { createFileName } from '../../src/domain/fileNames';
-import { INITIAL_SESSION, reduceRecorderSession } from '../../src/domain/recorderSession';
 import { mergeListing, parseRecordingCache } from '../../src/domain/recordings';
 
 const VIDEO = {
@@ -52,27 +50,5 @@ describe('mergeListing', () => {
       VIDEO.id,
       'other',
     ]);
-  });
-});
-
-it('gives distinct names to the two occurrences of the hour that daylight saving repeats', () => {
-  const firstName = createFileName(Date.parse('2027-10-31T00:30:00Z'), []);
-
-  const secondName = createFileName(Date.parse('2027-10-31T01:30:00Z'), [firstName]);
-
-  expect([firstName, secondName]).toEqual(['VID_20271031_023000.mp4', 'VID_20271031_023001.mp4']);
-});
-
-describe('reduceRecorderSession', () => {
-  const session = { ...INITIAL_SESSION, id: 2, state: 'saving' };
-
-  it('ignores an event of an earlier session', () => {
-    expect(reduceRecorderSession(session, { type: 'completed', sessionId: 1 })).toBe(session);
-  });
-
-  it('ignores an event that the state does not accept', () => {
-    expect(reduceRecorderSession(session, { type: 'recordingStarted', sessionId: 2 })).toBe(
-      session,
-    );
   });
 });

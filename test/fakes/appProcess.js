@@ -1,6 +1,7 @@
 import { device, resetProcessState } from './device';
 
-/** Android's rules for the app's process: background, frozen timers, native calls and kills. */
+// Android's rules for the app's process: background, frozen timers, native calls and kills.
+
 let currentProcess;
 let setUnfrozenTimeout;
 
@@ -95,13 +96,13 @@ export function setNativeTimeout(callback, delayMs) {
   setUnfrozenTimeout(() => owner.isAlive && callback(), delayMs);
 }
 
-export const waitNatively = (delayMs) =>
+export const waitForNativeTimeout = (delayMs) =>
   new Promise((resolve) => setNativeTimeout(resolve, delayMs));
 
 /** A system dialog pauses the activity while it is open. */
 export async function showSystemDialog() {
   setForeground(false);
-  await waitNatively(200);
+  await waitForNativeTimeout(200);
   setForeground(true);
 }
 

@@ -18,6 +18,7 @@ export function createAudioPlayer(source) {
             name: source.name,
             startedAtMs: Date.now(),
             endedAtMs: Date.now() + source.durationMs,
+            resumesOnReturn: !device.audioMode?.shouldPlayInBackground,
             pausesMusic: device.audioMode?.interruptionMode !== 'mixWithOthers',
           };
           device.playedCues.push(currentCue);

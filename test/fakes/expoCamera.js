@@ -36,6 +36,9 @@ export class CameraView extends Component {
     if (children || mode !== 'video' || !['480p', '720p', '1080p'].includes(videoQuality)) {
       throw new Error(`Invalid CameraView props: mode=${mode}, videoQuality=${videoQuality}`);
     }
+    if (this.props.videoStabilizationMode !== 'off') {
+      throw new Error('videoStabilizationMode must be off: the default freezes some devices');
+    }
     device.cameraView = this;
     this.bindCamera();
   }

@@ -34,7 +34,10 @@ export class File {
   }
 
   get exists() {
-    return callNativeSync('File.exists', () => readFile(this.uri) !== undefined);
+    // The library turns any exception from opening a content uri into false.
+    const isUnreadable =
+      this.uri.startsWith('content://') && device.failingCalls.has('open content');
+    return callNativeSync('File.exists', () => !isUnreadable && readFile(this.uri) !== undefined);
   }
 
   get size() {

@@ -1,4 +1,4 @@
-import { callNative, performWrite, showSystemDialog, waitNatively } from './appProcess';
+import { callNative, performWrite, showSystemDialog, waitForNativeTimeout } from './appProcess';
 import { device, getFreeBytes, hasStorageAccess } from './device';
 import { insertMediaRow, removeMediaRow } from './mediaRows';
 import { getPermission, requestPermission } from './permissions';
@@ -14,7 +14,8 @@ export const MediaType = { VIDEO: 'video' };
 
 const getBucketId = (fileUri) => `bucket of ${getParentUri(fileUri)}`;
 const findRow = (id) => device.mediaRows.find((row) => row.id === id);
-const getDurationMs = (row) => device.files.get(row.fileUri)?.durationMs ?? null;
+const getDurationMs = (row) =>
+  row.hasNoDuration ? null : (device.files.get(row.fileUri)?.durationMs ?? null);
 
 function callMediaStore(name, runCall) {
   return callNative(name, () => {
@@ -46,7 +47,7 @@ async function copyIntoDirectory(sourceUri, directoryUri) {
     const sizeBytes = Math.min(freeBytes, Math.floor(source.sizeBytes / 2));
     performWrite(() => writeFile(targetUri, { captureId: source.captureId, sizeBytes }));
   }
-  await waitNatively(COPY_DURATION_MS);
+  await waitForNativeTimeout(COPY_DURATION_MS);
   if (source.sizeBytes > freeBytes) {
     throw new Error(`ENOSPC: sizeBytes=${source.sizeBytes} exceeds freeBytes=${freeBytes}`);
   }

@@ -31,7 +31,7 @@ class VideoPlayer {
 
   loadSource() {
     const file = readFile(this.uri);
-    this.status = file?.isPlayable ? 'readyToPlay' : 'error';
+    this.status = file?.isPlayable && !device.failingCalls.has('decoder') ? 'readyToPlay' : 'error';
     this.duration = file?.isPlayable ? file.durationMs / 1000 : 0;
     this.emitter.emit('statusChange', { status: this.status });
     this.advanceClock();

@@ -1,4 +1,4 @@
-import { callNative, performWrite, waitNatively } from './appProcess';
+import { callNative, performWrite, waitForNativeTimeout } from './appProcess';
 import { device } from './device';
 import { CACHE_DIRECTORY, getBaseName, readFile, writeFile } from './storage';
 
@@ -57,7 +57,7 @@ export const expoVideoThumbnails = {
     callNative('getThumbnailAsync', async () => {
       const uri = `${CACHE_DIRECTORY}/VideoThumbnails/${device.nativeCalls.length}.jpg`;
       const isPlayable = readFile(videoUri)?.isPlayable;
-      await waitNatively(FRAME_EXTRACTION_MS);
+      await waitForNativeTimeout(FRAME_EXTRACTION_MS);
       if (!isPlayable || !Number.isInteger(time)) {
         throw new Error(`Could not generate a thumbnail: videoUri=${videoUri}, time=${time}`);
       }

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import { createDeviceServices } from '../../src/services/createDeviceServices';
@@ -11,6 +11,8 @@ const INSETS = { top: 24, right: 0, bottom: 16, left: 0 };
 const SETTLE_MS = 1500;
 const RENDER_INTERVAL_MS = 250;
 const MAX_RENDER_COUNT = 40;
+
+let rootElement;
 
 /** Advances the clock in steps, because React renders only when an act() ends. */
 export async function advanceTimers(durationMs) {
@@ -38,11 +40,12 @@ export function renderApp({ settings, services } = {}) {
   if (settings) {
     device.storedValues.set('recorderSettings', JSON.stringify(settings));
   }
-  render(
+  rootElement = (
     <SafeAreaInsetsContext value={INSETS}>
       <App services={{ ...createDeviceServices(), ...services }} />
-    </SafeAreaInsetsContext>,
+    </SafeAreaInsetsContext>
   );
+  render(rootElement);
 }
 
 export async function launchApp(options) {
@@ -57,6 +60,17 @@ export async function relaunchApp() {
   startNewProcess();
   await launchApp();
 }
+
+/** Android does this after a change of font size or locale. The process lives on. */
+export async function recreateActivity() {
+  screen.unmount();
+  render(rootElement);
+  await advanceTimers(0);
+  await waitUntilSettled();
+}
+
+export const setWindowSize = (width, height) =>
+  runEvent(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
 
 export const getButton = (name) => screen.getByRole('button', { name });
 export const queryButton = (name) => screen.queryByRole('button', { name });

@@ -29,6 +29,17 @@ export async function layOutGrid() {
   }
 }
 
+export async function scrollGridToRow(rowIndex) {
+  const { getItemLayout, getItemCount, data, onScroll } = screen.getByTestId('gallery grid').props;
+  const nativeEvent = {
+    contentOffset: { x: 0, y: getItemLayout(data, rowIndex).offset },
+    contentSize: { ...GRID_SIZE, height: getItemLayout(data, getItemCount(data)).offset },
+    layoutMeasurement: GRID_SIZE,
+  };
+  await runEvent(() => onScroll({ nativeEvent, timeStamp: Date.now() }));
+  await waitUntilSettled();
+}
+
 export async function openGallery() {
   await pressButton('Gallery');
   await layOutGrid();

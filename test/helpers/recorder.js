@@ -2,7 +2,7 @@ import { device } from '../fakes/device';
 import { ALBUM_DIRECTORY, listFiles, PENDING_DIRECTORY } from '../fakes/storage';
 import { advanceTimers, launchApp, pressButton, pressButtonAndWait } from './app';
 
-export const READY = 'I’m ready';
+export const READY_LABEL = 'I’m ready';
 
 export const listSavedFiles = () => listFiles(ALBUM_DIRECTORY);
 export const listPendingFiles = () => listFiles(PENDING_DIRECTORY);
@@ -14,7 +14,7 @@ export const launchWithoutCountdown = (settings) =>
 
 /** Taps "I'm ready" and lets `elapsedMs` pass. */
 export async function startSession(elapsedMs) {
-  await pressButton(READY);
+  await pressButton(READY_LABEL);
   await advanceTimers(elapsedMs);
 }
 

@@ -17,7 +17,7 @@ import {
   listCueNames,
   listPendingFiles,
   listSavedFiles,
-  READY,
+  READY_LABEL,
   recordVideo,
   startSession,
 } from '../helpers/recorder';
@@ -35,7 +35,7 @@ describe('"Camera unavailable"', () => {
     await launchApp();
 
     expect(queryUnavailableTitle()).toBeOnTheScreen();
-    expect(getButton(READY)).toBeDisabled();
+    expect(getButton(READY_LABEL)).toBeDisabled();
   });
 
   it('appears after 8 s without a ready event', async () => {
@@ -59,6 +59,17 @@ describe('"Camera unavailable"', () => {
     expect(queryUnavailableTitle()).toBeNull();
   });
 
+  it('appears when another app took the camera while this one was in the background', async () => {
+    await launchApp();
+    await leaveApp();
+    device.cameraFault = 'busy';
+
+    await returnToApp();
+    await advanceTimers(8000);
+
+    expect(queryUnavailableTitle()).toBeOnTheScreen();
+  });
+
   it('is cleared by a late ready event', async () => {
     device.cameraFault = 'busy';
     await launchApp();
@@ -66,7 +77,7 @@ describe('"Camera unavailable"', () => {
 
     await runEvent(() => device.cameraView.props.onCameraReady());
 
-    expect(getButton(READY)).toBeEnabled();
+    expect(getButton(READY_LABEL)).toBeEnabled();
   });
 
   it('is cleared by Retry once the camera works', async () => {
@@ -95,7 +106,7 @@ it('waits for the camera when the countdown ends during a rebind', async () => {
   await launchWithoutCountdown();
   await pressButton('Camera: Rear');
 
-  await pressButton(READY);
+  await pressButton(READY_LABEL);
   expect(screen.getByText('Starting camera…')).toBeOnTheScreen();
 
   await waitUntilSettled();
@@ -153,6 +164,24 @@ describe('recordAsync', () => {
     expect(listPendingFiles()).toEqual([]);
   });
 
+  it('rejecting on an encoder error warns that the video may be damaged', async () => {
+    await launchWithoutCountdown();
+    await startSession(5000);
+
+    await triggerCaptureEvent('failEncoder');
+
+    expect(screen.getByText(/The video may be damaged/)).toBeOnTheScreen();
+  });
+
+  it('rejecting after a late stop is an error, not too short', async () => {
+    await launchWithoutCountdown();
+    device.cameraFault = 'noFrames';
+
+    await recordVideo(6000);
+
+    expect(screen.getByText('Recording failed')).toBeOnTheScreen();
+  });
+
   it('rejecting after a stop before the first frame is too short, not an error', async () => {
     await launchWithoutCountdown();
     await startSession(100);
@@ -161,7 +190,7 @@ describe('recordAsync', () => {
     await waitUntilSettled();
 
     expect(screen.getByText('Too short to save')).toBeOnTheScreen();
-    expect(getButton(READY)).toBeEnabled();
+    expect(getButton(READY_LABEL)).toBeEnabled();
   });
 
   it('staying pending without frames ends in the error and the alert', async () => {
@@ -199,6 +228,26 @@ describe('a camera that does not answer a stop', () => {
 
     await advanceTimers(1);
     expect(screen.getByText('The camera isn’t responding')).toBeOnTheScreen();
+  });
+
+  it('is rebound when the error is dismissed, which releases the file', async () => {
+    await advanceTimers(10_000);
+
+    await pressButtonAndWait('OK');
+
+    expect(listSavedFiles()).toHaveLength(1);
+  });
+
+  it('keeps its unfinished file when the next recording fails', async () => {
+    device.cameraView.capture = null;
+    await advanceTimers(10_000);
+    await pressButtonAndWait('OK');
+    device.failingCalls.add('recordAsync');
+
+    await startSession(2000);
+
+    expect(listPendingFiles()).toMatchObject([{ captureId: 0 }]);
+    expect(listSavedFiles()).toEqual([]);
   });
 
   it('still has its late result saved, which clears the error', async () => {

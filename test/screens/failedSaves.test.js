@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { device, getFreeBytes, setFreeBytes } from '../fakes/device';
 import {
+  countNativeCalls,
   getButton,
   leaveApp,
   pressButton,
@@ -19,7 +20,7 @@ import {
   launchWithoutCountdown,
   listPendingFiles,
   listSavedFiles,
-  READY,
+  READY_LABEL,
   readStoredValue,
   recordVideo,
   startSession,
@@ -71,7 +72,7 @@ describe('when the media store rejects the copy', () => {
     await returnToApp();
 
     expect(listSavedFiles()).toHaveLength(1);
-    expect(getButton(READY)).toBeEnabled();
+    expect(getButton(READY_LABEL)).toBeEnabled();
   });
 
   describe('after the error is dismissed', () => {
@@ -121,6 +122,59 @@ it('keeps the file when the copy has the right name but the wrong size', async (
 
   expect(listPendingFiles()).toHaveLength(1);
   expect(screen.getByText('Video not saved yet')).toBeOnTheScreen();
+});
+
+it('makes no further copy and opens no system dialog after a copy of the wrong size', async () => {
+  device.failingCalls.add('complete copy');
+  await launchWithoutCountdown();
+  await recordVideo();
+
+  await pressButtonAndWait('Try again');
+
+  expect(countNativeCalls('Album.create')).toBe(1);
+  expect(countNativeCalls('Asset.delete')).toBe(0);
+});
+
+it('shows the error when the pending directory cannot be listed', async () => {
+  await launchWithoutCountdown();
+  await startSession(1000);
+  device.failingCalls.add('Directory.list');
+
+  await pressButtonAndWait('Stop');
+
+  expect(screen.getByText('Video not saved yet')).toBeOnTheScreen();
+});
+
+describe('the reason for an early stop', () => {
+  beforeEach(async () => {
+    device.failingCalls.add('Album.create');
+    await launchWithoutCountdown();
+  });
+
+  it('is shown when only a retry saves the video', async () => {
+    await startSession(5000);
+    await leaveApp();
+    await waitUntilSettled();
+    device.failingCalls.clear();
+
+    await returnToApp();
+
+    expect(screen.getByText(/Stopped early: you left the app/)).toBeOnTheScreen();
+  });
+
+  it('is not replaced by the toast of an older video', async () => {
+    await recordVideo();
+    await pressButtonAndWait('Later');
+    device.failingCalls.clear();
+    await startSession(5000);
+    await leaveApp();
+    await waitUntilSettled();
+
+    await returnToApp();
+
+    expect(listSavedFiles()).toHaveLength(2);
+    expect(screen.getByText(/Stopped early: you left the app/)).toBeOnTheScreen();
+  });
 });
 
 describe('on a full disk', () => {

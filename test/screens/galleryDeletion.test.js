@@ -68,6 +68,12 @@ describe('selection', () => {
     expect(listSavedFiles()).toHaveLength(3);
   });
 
+  it('ends after a successful deletion', async () => {
+    await deleteSelection();
+
+    expect(screen.getByText('2 videos')).toBeOnTheScreen();
+  });
+
   it('shows progress while deleting', async () => {
     await pressButton('Select all');
     await pressButton('Delete selected');

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Text } from 'react-native';
 import { device } from '../fakes/device';
 import { addVideo, deleteWithFileManager } from '../fakes/mediaRows';
-import { FRAME_EXTRACTION_MS } from '../fakes/smallLibraries';
+import { FRAME_EXTRACTION_MS } from '../fakes/minorNativeModules';
 import { CACHE_DIRECTORY, EXTERNAL_DIRECTORY, listFiles } from '../fakes/storage';
 import { createDeviceServices } from '../../src/services/createDeviceServices';
 import {
@@ -10,9 +10,12 @@ import {
   countNativeCalls,
   getButton,
   launchApp,
+  leaveApp,
   pressButton,
   pressButtonAndWait,
   relaunchApp,
+  returnToApp,
+  setWindowSize,
 } from '../helpers/app';
 import {
   addVideos,
@@ -22,8 +25,9 @@ import {
   layOutGrid,
   longPressTile,
   openGallery,
+  scrollGridToRow,
 } from '../helpers/gallery';
-import { READY, readStoredValue } from '../helpers/recorder';
+import { listSavedFiles, READY_LABEL, readStoredValue } from '../helpers/recorder';
 
 const LISTING_CALL = 'Query.exeForMetadata';
 /** Four rows of three fit the grid of layOutGrid. */
@@ -38,7 +42,7 @@ describe('listing', () => {
 
     await pressButtonAndWait('Record a video');
 
-    expect(getButton(READY)).toBeEnabled();
+    expect(getButton(READY_LABEL)).toBeEnabled();
   });
 
   it('shows the loading state until the first listing ends', async () => {
@@ -127,6 +131,73 @@ describe('listing', () => {
 
     expect(screen.getByText('3001 videos')).toBeOnTheScreen();
     expect(readStoredValue('recordingCache')).toHaveLength(3000);
+  });
+});
+
+it('updates "Today" after a return on the next day', async () => {
+  addVideos(1);
+  await launchApp();
+  await openGallery();
+
+  await leaveApp();
+  jest.setSystemTime(Date.now() + 24 * 60 * 60_000);
+  await returnToApp();
+
+  expect(getTileLabels()).toEqual(['Video, Yesterday, 18:40, 0:30']);
+});
+
+it('keeps its scroll position when a rotation changes the columns', async () => {
+  addVideos(300);
+  await launchApp();
+  await openGallery();
+  await scrollGridToRow(50);
+
+  await setWindowSize(844, 390);
+
+  // Item 150 is in row 50 of three columns, and in row 30 of five.
+  expect(screen.getByTestId('gallery grid').props.initialScrollIndex).toBe(30);
+});
+
+it('shows its banner', async () => {
+  await launchApp({ services: { AdSlot: ({ placement }) => <Text>{placement} ad</Text> } });
+
+  await openGallery();
+
+  expect(screen.getByText('gallery ad')).toBeOnTheScreen();
+});
+
+it('loads the duration of a visible tile on API 28 when its thumbnail already exists', async () => {
+  device.apiLevel = 28;
+  addVideos(1);
+  await launchApp();
+  device.storedValues.clear();
+  await relaunchApp();
+
+  await openGallery();
+
+  expect(getTileLabels()).toEqual(['Video, Today, 18:40, 0:30']);
+});
+
+describe.each([28, 29])('files that cannot be opened for a while on API %i', (apiLevel) => {
+  beforeEach(async () => {
+    device.apiLevel = apiLevel;
+    addVideos(3);
+    await launchApp();
+    device.failingCalls.add('open content');
+    await openGallery();
+  });
+
+  it('are not deleted', () => {
+    expect(listSavedFiles()).toHaveLength(3);
+  });
+
+  it('are listed again once they open', async () => {
+    device.failingCalls.clear();
+
+    await leaveApp();
+    await returnToApp();
+
+    expect(getTiles()).toHaveLength(3);
   });
 });
 

@@ -11,7 +11,7 @@ import {
   renderApp,
   returnToApp,
 } from '../helpers/app';
-import { READY } from '../helpers/recorder';
+import { READY_LABEL } from '../helpers/recorder';
 
 const getCameraCard = () => within(screen.getByTestId('Camera card'));
 
@@ -35,7 +35,16 @@ it('stays open after the grant until Continue leads to the Recorder', async () =
   expect(getCameraCard().getByText('Granted')).toBeOnTheScreen();
 
   await pressButtonAndWait('Continue');
-  expect(getButton(READY)).toBeEnabled();
+  expect(getButton(READY_LABEL)).toBeEnabled();
+});
+
+it('enables the native view of Continue explicitly, which Android needs', async () => {
+  device.permissions.camera = 'undetermined';
+  await launchApp();
+
+  await pressButtonAndWait('Allow: Camera');
+
+  expect(getButton('Continue').props.accessibilityState.disabled).toBe(false);
 });
 
 it('opens the system settings for a blocked permission', async () => {
@@ -130,6 +139,6 @@ it('keeps the splash screen until the Recorder is the first screen shown', async
   await advanceTimers(0);
   await advanceTimers(0);
 
-  expect(getButton(READY)).toBeOnTheScreen();
+  expect(getButton(READY_LABEL)).toBeOnTheScreen();
   expect(device.isSplashVisible).toBe(false);
 });

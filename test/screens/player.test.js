@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { device } from '../fakes/device';
 import { addVideo, deleteWithFileManager } from '../fakes/mediaRows';
 import { CACHE_DIRECTORY, listFiles } from '../fakes/storage';
@@ -18,7 +19,12 @@ import {
   waitUntilSettled,
 } from '../helpers/app';
 import { confirmDeletion, openGallery, openTile } from '../helpers/gallery';
-import { launchWithoutCountdown, listSavedFiles, READY, recordVideo } from '../helpers/recorder';
+import {
+  launchWithoutCountdown,
+  listSavedFiles,
+  READY_LABEL,
+  recordVideo,
+} from '../helpers/recorder';
 
 const getPlayer = () => device.videoPlayers.at(-1);
 const getSlider = () => screen.getByLabelText('Position');
@@ -39,6 +45,35 @@ describe('playback', () => {
   it('starts by itself and shows the current and the total time', () => {
     expect(screen.getByText('0:01')).toBeOnTheScreen();
     expect(screen.getByText('0:30')).toBeOnTheScreen();
+  });
+
+  it('shows the whole frame', () => {
+    expect(screen.UNSAFE_getByType('VideoView').props.contentFit).toBe('contain');
+  });
+
+  it('stays paused when sought after the end', async () => {
+    await advanceTimers(31_000);
+
+    await fireSliderEvent('slidingComplete', 10);
+    await advanceTimers(2000);
+
+    expect(getPlayer().currentTime).toBe(10);
+  });
+
+  it('pauses during a drag and resumes on release', async () => {
+    await fireSliderEvent('slidingStart', 1);
+    expect(getPlayer().playing).toBe(false);
+
+    await fireSliderEvent('slidingComplete', 10);
+    expect(getPlayer().playing).toBe(true);
+  });
+
+  it('keeps the controls for a screen reader', async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+
+    await advanceTimers(10_000);
+
+    expect(getButton('Pause')).toBeOnTheScreen();
   });
 
   it('pauses and resumes', async () => {
@@ -176,7 +211,7 @@ describe('deleting', () => {
     expect(screen.getByText('No recordings yet')).toBeOnTheScreen();
 
     await pressBack();
-    expect(getButton(READY)).toBeOnTheScreen();
+    expect(getButton(READY_LABEL)).toBeOnTheScreen();
   });
 
   it('stays on the video after a refusal', async () => {
@@ -218,4 +253,20 @@ it('notices a file that was deleted while the app was in the background', async 
   await returnToApp();
 
   expect(screen.getByText('It was moved or deleted outside SoloTake.')).toBeOnTheScreen();
+});
+
+it('takes the total time from the file when the listing has none', async () => {
+  await openVideo({ columns: { hasNoDuration: true } });
+
+  expect(screen.getByText('0:30')).toBeOnTheScreen();
+});
+
+it('plays through "Try again" after a passing decoder error', async () => {
+  device.failingCalls.add('decoder');
+  await openVideo();
+  device.failingCalls.clear();
+
+  await pressButtonAndWait('Try again');
+
+  expect(getPlayer()).toMatchObject({ status: 'readyToPlay', playing: true });
 });

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Dimensions } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import { colors } from '../../src/constants/theme';
+import { setForeground } from '../fakes/appProcess';
 import { device } from '../fakes/device';
 import {
   advanceTimers,
@@ -13,21 +14,19 @@ import {
   queryButton,
   returnToApp,
   runEvent,
+  setWindowSize,
   touchScreen,
   waitUntilSettled,
 } from '../helpers/app';
 import {
   launchWithoutCountdown,
   listSavedFiles,
-  READY,
+  READY_LABEL,
   recordVideo,
   startSession,
 } from '../helpers/recorder';
 
 const MINUTE_MS = 60_000;
-
-const rotateToLandscape = () =>
-  runEvent(() => Dimensions.set({ window: { width: 844, height: 390, scale: 3, fontScale: 1 } }));
 
 describe('timing', () => {
   it('starts the camera exactly at the deadline of a 60 s countdown', async () => {
@@ -42,7 +41,7 @@ describe('timing', () => {
   it('records at once with a countdown of 0', async () => {
     await launchWithoutCountdown();
 
-    await pressButton(READY);
+    await pressButton(READY_LABEL);
 
     expect(getButton('Stop')).toBeOnTheScreen();
   });
@@ -113,7 +112,7 @@ describe.each([
   });
 
   it('is not disturbed by a rotation', async () => {
-    await rotateToLandscape();
+    await setWindowSize(844, 390);
     await advanceTimers(8000);
 
     expect(device.cameraView.bindCount).toBe(1);
@@ -147,8 +146,14 @@ describe('double tap', () => {
     await pressButton('Cancel');
     await startSession(200);
 
-    expect(getButton(READY)).toBeOnTheScreen();
+    expect(getButton(READY_LABEL)).toBeOnTheScreen();
   });
+});
+
+it('lets the Recorder follow the orientation sensor', async () => {
+  await launchApp();
+
+  expect(screen.UNSAFE_getByType('RNSScreen').props.screenOrientation).toBe('all');
 });
 
 describe('back', () => {
@@ -193,6 +198,18 @@ describe('background', () => {
 
     expect(device.captures).toEqual([]);
     expect(screen.getByText('Countdown cancelled')).toBeOnTheScreen();
+  });
+
+  it('starts no countdown if the app is left during the storage check', async () => {
+    await launchApp();
+
+    await runEvent(() => {
+      fireEvent.press(getButton(READY_LABEL));
+      setForeground(false);
+    });
+    await returnToApp();
+
+    expect(getButton(READY_LABEL)).toBeOnTheScreen();
   });
 
   it('saves a recording while the timers are frozen', async () => {
@@ -285,7 +302,7 @@ it('announces each stage to a screen reader', async () => {
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
     'Countdown started',
     'Recording',
-    'Saving',
+    'Saving…',
     'Video saved',
   ]);
 });

@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { createRepositories } from '../../src/repositories/createRepositories';
+import { createDeviceServices } from '../../src/services/createDeviceServices';
 import { isProcessAlive, killProcessAfterWrites } from '../fakes/appProcess';
 import { device } from '../fakes/device';
 import { addVideo } from '../fakes/mediaRows';
@@ -9,6 +11,7 @@ import {
   leaveApp,
   pressButton,
   pressButtonAndWait,
+  recreateActivity,
   relaunchApp,
   returnToApp,
   waitUntilSettled,
@@ -65,6 +68,19 @@ describe('at launch', () => {
     expect(listSavedFiles()).toMatchObject([{ name: 'VID_20270109_070503.mp4', sizeBytes: 5000 }]);
   });
 
+  it('leaves alone an edited video whose name starts like the pending one', async () => {
+    device.apiLevel = 28;
+    addPendingFile('VID_20270109_070503.mp4');
+    addVideo('VID_20270109_070503_trimmed.mp4', { sizeBytes: 1234 });
+
+    await launchApp();
+
+    expect(listSavedNames()).toEqual([
+      'VID_20270109_070503_trimmed.mp4',
+      'VID_20270109_070503.mp4',
+    ]);
+  });
+
   it('shows the banner if the file still cannot be saved', async () => {
     addPendingFile('0f8fad5b.mp4');
     device.failingCalls.add('Album.create');
@@ -112,6 +128,38 @@ it('never touches the file of a recording in progress', async () => {
 
   expect(listSavedFiles()).toMatchObject([{ captureId: 0 }]);
   expect(listPendingFiles()).toMatchObject([{ captureId: 1, name: '0f8fad5b-1.mp4' }]);
+});
+
+describe('when the activity is recreated', () => {
+  it('during a save, the file is copied once', async () => {
+    await launchWithoutCountdown();
+    await startSession(3000);
+    await pressButton('Stop');
+    await advanceTimers(200);
+
+    await recreateActivity();
+
+    expect(device.mediaRows).toHaveLength(1);
+  });
+
+  it('during a recording, that recording is saved', async () => {
+    await launchWithoutCountdown();
+    await startSession(3000);
+
+    await recreateActivity();
+
+    expect(listSavedFiles()).toMatchObject([{ durationMs: 2700 }]);
+  });
+
+  it('during a countdown, the countdown ends', async () => {
+    await launchApp({ settings: { countdownSec: 10 } });
+    await startSession(1000);
+
+    await recreateActivity();
+    await advanceTimers(15_000);
+
+    expect(device.playedCues).toEqual([]);
+  });
 });
 
 // A save writes: rename, copy (three steps up to API 28), album id, cache twice, pending file.
@@ -184,4 +232,17 @@ describe('a render error', () => {
 
     expect(listSavedFiles()).toHaveLength(1);
   });
+});
+
+it('keeps a capture that ends during a recovery out of that recovery', async () => {
+  const { pendingRepository } = createRepositories(createDeviceServices());
+  const outcome = { fileUri: `${PENDING_DIRECTORY}/0f8fad5b.mp4`, stopReason: 'manual' };
+  addPendingFile('0f8fad5b.mp4');
+
+  const recoveryPromise = pendingRepository.recoverPendingRecordings();
+  const savePromise = pendingRepository.saveCapture(Promise.resolve(outcome), { startedAtMs: 0 });
+  await waitUntilSettled();
+
+  expect(await recoveryPromise).toEqual([]);
+  expect(await savePromise).toMatchObject({ status: 'saved' });
 });

@@ -1,5 +1,12 @@
 import { device } from '../fakes/device';
-import { advanceTimers, launchApp, pressButton, runEvent, waitUntilSettled } from '../helpers/app';
+import {
+  advanceTimers,
+  launchApp,
+  leaveApp,
+  pressButton,
+  runEvent,
+  waitUntilSettled,
+} from '../helpers/app';
 import {
   launchWithoutCountdown,
   listCueNames,
@@ -39,6 +46,10 @@ describe('a planned recording', () => {
     expect(endCue.startedAtMs).toBeGreaterThan(device.captures[0].stoppedAtMs);
   });
 
+  it('plays no cue that Android would resume after a return from the background', () => {
+    expect(device.playedCues.filter(({ resumesOnReturn }) => resumesOnReturn)).toEqual([]);
+  });
+
   it('leaves the music of other apps playing', () => {
     expect(device.playedCues.map(({ pausesMusic }) => pausesMusic)).toEqual([
       false,
@@ -55,6 +66,15 @@ it('plays the alert when the recording ends early', async () => {
 
   await runEvent(() => device.cameraView.capture.interrupt());
   await waitUntilSettled();
+
+  expect(listCueNames()).toEqual(['alert']);
+});
+
+it('plays the alert when a screen lock cancels the countdown', async () => {
+  await launchApp({ settings: { countdownSec: 10 } });
+  await startSession(2000);
+
+  await leaveApp();
 
   expect(listCueNames()).toEqual(['alert']);
 });

@@ -1,11 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { MEBIBYTE } from '../../src/constants/limits';
 import { device, setFreeBytes } from '../fakes/device';
-import { advanceTimers, getButton, launchApp, pressButton, queryButton } from '../helpers/app';
+import {
+  advanceTimers,
+  getButton,
+  launchApp,
+  pressButton,
+  pressElement,
+  queryButton,
+} from '../helpers/app';
 import {
   launchWithoutCountdown,
   listSavedFiles,
-  READY,
+  READY_LABEL,
   recordVideo,
   startSession,
 } from '../helpers/recorder';
@@ -34,7 +41,7 @@ describe('below 200 MB', () => {
   beforeEach(async () => {
     setFreeBytes(200 * MEBIBYTE - 1);
     await launchApp();
-    await pressButton(READY);
+    await pressButton(READY_LABEL);
   });
 
   it('warns before the countdown', () => {
@@ -48,11 +55,28 @@ describe('below 200 MB', () => {
     expect(screen.getByText('Get into position')).toBeOnTheScreen();
   });
 
+  it('keeps the warning open when a double tap lands on its backdrop', async () => {
+    await advanceTimers(150);
+
+    await pressElement(screen.getByTestId('backdrop'));
+
+    expect(screen.getByText('Storage is running low')).toBeOnTheScreen();
+  });
+
+  it('does not cancel the countdown on a double tap of "Record anyway"', async () => {
+    await advanceTimers(2000);
+
+    await pressButton('Record anyway');
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Get into position')).toBeOnTheScreen();
+  });
+
   it('stays idle when the warning is cancelled', async () => {
     await pressButton('Cancel');
 
     expect(screen.queryByText('Storage is running low')).toBeNull();
-    expect(getButton(READY)).toBeEnabled();
+    expect(getButton(READY_LABEL)).toBeEnabled();
   });
 });
 
@@ -60,7 +84,7 @@ describe('25 min of HD with 1.5 GB free', () => {
   beforeEach(async () => {
     setFreeBytes(1500 * MEBIBYTE);
     await launchWithoutCountdown({ durationSec: 25 * 60 });
-    await pressButton(READY);
+    await pressButton(READY_LABEL);
   });
 
   it('warns first, with the time that fits', () => {
