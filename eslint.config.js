@@ -14,12 +14,33 @@ const LAYERS = [
   'constants',
 ];
 
+const getPaths = (layers) => layers.map((layer) => `src/${layer}`);
+
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `src/${layer}`,
-  from: LAYERS.slice(0, index + 1).map((upperLayer) => `src/${upperLayer}`),
+  from: getPaths(LAYERS.slice(0, index + 1)),
 }));
 
-const DOM_GLOBALS = ['window', 'document', 'navigator', 'location', 'localStorage'];
+const SHARED_GLOBALS = [
+  'AbortController',
+  'clearInterval',
+  'clearTimeout',
+  'performance',
+  'setInterval',
+  'setTimeout',
+];
+const DOM_GLOBALS = Object.keys(globals.browser).filter((name) => !SHARED_GLOBALS.includes(name));
+
+const PHONE_ONLY_IMPORTS = {
+  // expo-video and the event hooks of expo also run in a browser, so the Player uses them directly.
+  patterns: [
+    {
+      regex: '^(expo-(?!video$)|@react-native-async-storage/)',
+      message: 'Only src/services may import a phone-only module.',
+    },
+  ],
+  paths: [{ name: 'expo', allowImportNames: ['useEvent', 'useEventListener'] }],
+};
 
 module.exports = defineConfig([
   globalIgnores(['android', 'dist', 'dev/dist', '**/.expo', 'coverage']),
@@ -34,8 +55,13 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
-            { target: ['src', 'index.js'], from: ['dev', 'test'] },
-            { target: LAYERS.map((layer) => `src/${layer}`), from: 'src/services' },
+            { target: ['src', 'index.js'], from: ['dev', 'e2e', 'scripts', 'test'] },
+            {
+              target: getPaths(LAYERS),
+              from: ['src/services', 'src/App.js', 'src/RootNavigator.js'],
+            },
+            { target: 'src/*.js', from: 'src/services' },
+            { target: 'src/services', from: getPaths(LAYERS.slice(0, -1)) },
           ],
         },
       ],
@@ -45,18 +71,17 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['src/services/**'],
     rules: {
-      'no-restricted-imports': [
+      'no-restricted-imports': ['error', PHONE_ONLY_IMPORTS],
+      'no-restricted-syntax': [
         'error',
-        {
-          patterns: [
-            {
-              regex: '^(expo-(?!video$)|@react-native-async-storage/)',
-              message: 'Only src/services may import a phone-only module.',
-            },
-          ],
-        },
+        'ImportExpression',
+        'CallExpression[callee.name="require"]',
       ],
     },
+  },
+  {
+    files: ['src/domain/**', 'src/repositories/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', '@react*', 'expo*'] }] },
   },
   {
     files: ['*.config.js', 'dev/metro.config.js', 'e2e/**', 'plugins/**', 'scripts/**', 'test/**'],
