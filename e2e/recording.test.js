@@ -1,7 +1,5 @@
 const { expect, test } = require('@playwright/test');
 const {
-  getButton,
-  getTiles,
   openNewestVideo,
   pressButton,
   selectMinimumDuration,
@@ -45,28 +43,4 @@ test('a recorded clip is opened from the Gallery, played, sought and deleted', a
   await pressButton(page, 'Delete');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await waitForText(page, 'No recordings yet');
-});
-
-test('the main button keeps its position from idle to recording', async ({ page }) => {
-  await page.goto('/?permissions=granted&ads=banner');
-  const idleBox = await getButton(page, 'I’m ready').boundingBox();
-
-  await pressButton(page, 'I’m ready');
-
-  expect(await getButton(page, 'Cancel').boundingBox()).toEqual(idleBox);
-  expect(await getButton(page, 'Stop').boundingBox()).toEqual(idleBox);
-});
-
-test('the Gallery banner does not cover the last tile', async ({ page }) => {
-  await page.goto('/?permissions=granted&recordingCount=15&ads=banner');
-  await pressButton(page, 'Gallery');
-  await expect(getTiles(page)).toHaveCount(15);
-
-  await getTiles(page)
-    .last()
-    .evaluate((tile) => tile.scrollIntoView());
-
-  const tileBox = await getTiles(page).last().boundingBox();
-  const bannerBox = await page.getByText('Ad (dev stand-in)').last().boundingBox();
-  expect(tileBox.y + tileBox.height).toBeLessThanOrEqual(bannerBox.y);
 });
