@@ -11,6 +11,9 @@ const LANDSCAPE_INSETS = { top: 0, right: 16, bottom: 8, left: 28 };
 const PHONE_MAX_SHORT_SIDE = 500;
 
 function registerApp() {
+  // The slider's browser implementation misses its first layout, and measures again after a resize.
+  addEventListener('pointerdown', () => dispatchEvent(new Event('resize')), { capture: true });
+
   const services = createPreviewServices(parseScenario(location.search));
   registerRootComponent(function PreviewApp() {
     return (

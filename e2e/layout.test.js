@@ -29,7 +29,7 @@ test('the Gallery keeps its scroll position across a rotation', async ({ page })
   await page.goto('/?permissions=granted&recordingCount=300');
   await pressButton(page, 'Gallery');
   const grid = page.getByTestId('gallery grid');
-  await grid.evaluate((element) => element.scrollTo(0, 3000));
+  await grid.evaluate((element) => element.scrollBy(0, 3000));
   // The list reports its visible tiles in batches.
   await page.waitForTimeout(1000);
 

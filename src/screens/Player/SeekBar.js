@@ -12,8 +12,6 @@ const STEP_COUNT = 1000;
 
 export function SeekBar({ playback: { player, isPlaying, durationSec, hasEnded, seekTo } }) {
   const [positionSec, setPositionSec] = useState(0);
-  // Without a stable ref, the slider's browser implementation loses its position on a re-render.
-  const sliderRef = useRef(null);
   const dragRef = useRef(null);
   const lastSeekAtMsRef = useRef(-Infinity);
 
@@ -51,7 +49,6 @@ export function SeekBar({ playback: { player, isPlaying, durationSec, hasEnded, 
     <View style={styles.row}>
       <Text style={styles.position}>{positionText}</Text>
       <Slider
-        ref={sliderRef}
         // The native view reads only the accessibility* props, and a browser only the aria-* ones.
         accessibilityLabel="Position"
         accessibilityValue={{ text: `${positionText} of ${durationText}` }}
