@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { drawRoom } from './drawRoom';
 import { recordStream } from './recordStream';
+import { waitForTimeout } from './waitForTimeout';
 
 const FRAME_RATE = 30;
 const BIND_DELAY_MS = 150;
@@ -21,7 +22,7 @@ async function openRoomSource(facing) {
     () => drawRoom(canvas, { timeMs: performance.now(), paletteIndex }),
     1000 / FRAME_RATE,
   );
-  await new Promise((resolve) => setTimeout(resolve, BIND_DELAY_MS));
+  await waitForTimeout(BIND_DELAY_MS);
   return { stream: canvas.captureStream(FRAME_RATE), close: () => clearInterval(intervalId) };
 }
 

@@ -2,11 +2,10 @@ import { getUriFileName } from '../../src/domain/fileNames';
 import { drawRoom } from './drawRoom';
 import { loadVideo } from './loadVideo';
 import { createSampleVideos } from './sampleVideos';
+import { waitForTimeout } from './waitForTimeout';
 
 const ALBUM_ID = '1';
 const WRITE_DELAY_MS = 700;
-
-const delay = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 /** Returns the `mediaStore` and `extractFrame` services, which share the list of videos. */
 export function createFakeMediaServices(scenario, fileSystem) {
@@ -42,7 +41,7 @@ export function createFakeMediaServices(scenario, fileSystem) {
 
     async saveVideo(fileUri) {
       await hangOnFault('savePending');
-      await delay(WRITE_DELAY_MS);
+      await waitForTimeout(WRITE_DELAY_MS);
       if (fault === 'saveError') {
         throw new Error(`Cannot save fileUri=${fileUri}: fault=${fault}`);
       }
@@ -60,7 +59,7 @@ export function createFakeMediaServices(scenario, fileSystem) {
 
     async deleteVideos(ids) {
       await hangOnFault('deletePending');
-      await delay(WRITE_DELAY_MS);
+      await waitForTimeout(WRITE_DELAY_MS);
       if (fault === 'deleteRefused') {
         throw new Error(`Cannot delete idCount=${ids.length}: fault=${fault}`);
       }

@@ -1,6 +1,6 @@
-const STEM_PATTERN = /^VID_(\d{4})(\d\d)(\d\d)_(\d\d)(\d\d)(\d\d)/;
+import { padNumber } from './formats';
 
-const padNumber = (value) => String(value).padStart(2, '0');
+const STEM_PATTERN = /^VID_(\d{4})(\d\d)(\d\d)_(\d\d)(\d\d)(\d\d)/;
 
 function formatStem(timestampMs) {
   const date = new Date(timestampMs);

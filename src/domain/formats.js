@@ -1,18 +1,18 @@
 import { MEBIBYTE } from '../constants/limits';
 
+export const padNumber = (value) => String(value).padStart(2, '0');
+
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** "0:07", "30:00" or "1:02:03". */
 export function formatClock(totalSec) {
   const hours = Math.floor(totalSec / 3600);
   const minutes = Math.floor(totalSec / 60) % 60;
-  const seconds = String(Math.floor(totalSec) % 60).padStart(2, '0');
-  return hours > 0
-    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
-    : `${minutes}:${seconds}`;
+  const seconds = padNumber(Math.floor(totalSec) % 60);
+  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** Rounds to the nearest second, because a 10 s recording measures about 9.97 s. */
+/** Rounds to the nearest second, because a 10 s recording can be a few frames short. */
 export const formatDuration = (durationMs) =>
   durationMs === null ? null : formatClock(Math.round(durationMs / 1000));
 

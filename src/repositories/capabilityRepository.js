@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-/** A failed query must not prevent recording, so the camera then counts as unrestricted. */
+/** A failed query must not prevent recording, so it allows every quality and no torch. */
 const UNKNOWN_CAPABILITIES = { isAvailable: true, hasTorch: false, qualities: [] };
 
 export function createCapabilityRepository({ camera }) {

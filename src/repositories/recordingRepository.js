@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { indexById, mergeListing, parseRecordingCache } from '../domain/recordings';
+import { mergeListing, parseRecordingCache } from '../domain/recordings';
 
 const CACHE_KEY = 'recordingCache';
 const ALBUM_ID_KEY = 'albumId';
@@ -9,7 +9,7 @@ const CACHE_MAX_COUNT = 3000;
 
 /**
  * The contents of Movies/SoloTake: the cached recordings, reconciled with the media store.
- * `listingStatus` is 'loading' until the first listing ends, then 'ready' or 'error'.
+ * `listingStatus` is 'loading' during the first listing and a retry, else 'ready' or 'error'.
  */
 export function createRecordingRepository({ mediaStore, fileSystem, jsonStorage }) {
   const store = createStore(() => ({ recordings: [], listingStatus: 'loading', listingCount: 0 }));
@@ -130,9 +130,9 @@ export function createRecordingRepository({ mediaStore, fileSystem, jsonStorage 
 
     /** Caches `details` that the media store does not list, and resolves to the full recording. */
     async addDetails(id, details) {
-      const recording = indexById(getRecordings()).get(id);
+      const recording = getRecordings().find((candidate) => candidate.id === id);
       const changes = { ...details, durationMs: await loadDurationMs(recording) };
-      updateRecording(recording.id, changes);
+      updateRecording(id, changes);
       persistCache();
       return { ...recording, ...changes };
     },

@@ -6,7 +6,7 @@ import { startFakeCapture } from './startFakeCapture';
 
 // Imitates expo-camera with patches/expo-camera applied.
 
-export const BIND_DURATION_MS = 400;
+const BIND_DURATION_MS = 400;
 const REBINDING_PROPS = [
   'facing',
   'mode',

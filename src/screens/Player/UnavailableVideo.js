@@ -18,14 +18,14 @@ export function UnavailableVideo({ isDamaged, onBack, onOpenGallery, onRetry, on
             : 'It was moved or deleted outside SoloTake.'
         }
       >
-        {/* The player reports a busy decoder in the same way as a damaged file. */}
         {isDamaged ? (
-          <Button label="Try again" icon="refresh" onPress={onRetry} />
+          <>
+            {/* The player reports a busy decoder in the same way as a damaged file. */}
+            <Button label="Try again" icon="refresh" onPress={onRetry} />
+            <Button label="Delete" icon="trash" variant="dangerOutline" onPress={onDelete} />
+          </>
         ) : (
           <Button label="Back to Gallery" onPress={onOpenGallery} />
-        )}
-        {isDamaged && (
-          <Button label="Delete" icon="trash" variant="dangerOutline" onPress={onDelete} />
         )}
       </EmptyState>
     </Screen>

@@ -18,7 +18,7 @@ const CAMERA_ERRORS = {
 };
 
 function SaveErrorDialog({ onDismiss }) {
-  const { hasFailure, causeMessage, hasRetryFailed, isBusy, retrySaving } = useUnsavedVideos();
+  const { hasFailure, causeMessage, hasRetryFailed, isBusy, handleRetryPress } = useUnsavedVideos();
 
   // Automatic retries can resolve the error too.
   useEffect(() => {
@@ -36,7 +36,7 @@ function SaveErrorDialog({ onDismiss }) {
       onClose={onDismiss}
     >
       <Button label="Later" variant="secondary" onPress={onDismiss} />
-      <Button label="Try again" isBusy={isBusy} onPress={retrySaving} />
+      <Button label="Try again" isBusy={isBusy} onPress={handleRetryPress} />
     </Dialog>
   );
 }

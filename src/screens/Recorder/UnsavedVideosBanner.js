@@ -25,7 +25,8 @@ export function UnsavedVideosBanner() {
   const { shareFile } = useServices();
   const { pendingRepository } = useRepositories();
   const setToast = useSetToast();
-  const { unsavedFiles, causeMessage, hasRetryFailed, isBusy, retrySaving } = useUnsavedVideos();
+  const { unsavedFiles, causeMessage, hasRetryFailed, isBusy, handleRetryPress } =
+    useUnsavedVideos();
   const [newestFile] = unsavedFiles;
   const { isSharing, startSharing } = useShareAction(() => shareFile(newestFile.uri));
   const [fileToDelete, setFileToDelete] = useState(null);
@@ -52,7 +53,7 @@ export function UnsavedVideosBanner() {
         {unsavedFiles.length > 1 && ' Share and Delete apply to the newest.'}
       </Text>
       <View style={[styles.row, styles.actions]}>
-        <Button label="Try again" isBusy={isBusy} style={styles.retry} onPress={retrySaving} />
+        <Button label="Try again" isBusy={isBusy} style={styles.retry} onPress={handleRetryPress} />
         <IconButton
           icon="share-social-outline"
           label="Share"

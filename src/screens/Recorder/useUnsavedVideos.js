@@ -17,7 +17,7 @@ export function useUnsavedVideos() {
   const retrySaves = useSaveRetry();
   const [retriedFiles, setRetriedFiles] = useState(null);
 
-  async function retrySaving() {
+  async function handleRetryPress() {
     if (failureCause === 'permission') {
       await requestPermission('storage');
     }
@@ -31,6 +31,6 @@ export function useUnsavedVideos() {
     causeMessage: CAUSE_MESSAGES[failureCause ?? 'unknown'],
     hasRetryFailed: retriedFiles === unsavedFiles,
     isBusy,
-    retrySaving,
+    handleRetryPress,
   };
 }

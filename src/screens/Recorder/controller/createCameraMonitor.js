@@ -10,15 +10,15 @@ export function createCameraMonitor() {
   const store = createStore(() => ({ cameraStatus: 'starting' }));
   let timerId;
 
-  const suspendTimeout = () => clearTimeout(timerId);
+  const cancelTimeout = () => clearTimeout(timerId);
 
   function setStatus(cameraStatus) {
-    suspendTimeout();
+    cancelTimeout();
     if (cameraStatus === 'starting') {
       timerId = setTimeout(() => setStatus('unavailable'), CAMERA_READY_TIMEOUT_MS);
     }
     store.setState({ cameraStatus });
   }
 
-  return { store, getStatus: () => store.getState().cameraStatus, setStatus, suspendTimeout };
+  return { store, getStatus: () => store.getState().cameraStatus, setStatus, cancelTimeout };
 }

@@ -113,7 +113,7 @@ export function createRecorderController({ services, pendingRepository, onNotice
     setCamera(newCamera) {
       if (!newCamera) {
         sessionHandle?.endSession('interrupted');
-        cameraMonitor.suspendTimeout();
+        cameraMonitor.cancelTimeout();
       }
       camera = newCamera;
       updateWakeLock();
@@ -123,7 +123,7 @@ export function createRecorderController({ services, pendingRepository, onNotice
       isForeground = newIsForeground;
       if (!isForeground) {
         sessionHandle?.endSession('background');
-        cameraMonitor.suspendTimeout();
+        cameraMonitor.cancelTimeout();
       } else if (camera && !isSessionActive(getSession().state)) {
         // Another app may have taken the camera meanwhile, which only a rebind reveals.
         restartCamera();

@@ -1,0 +1,1 @@
+export const waitForTimeout = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
